@@ -1,0 +1,3 @@
+export * from './day-key';
+export * from './periods';
+export * from './timestamp';

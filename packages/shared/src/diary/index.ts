@@ -1,0 +1,4 @@
+export * from './limits';
+export * from './profile';
+export * from './records';
+export * from './source-entries';
