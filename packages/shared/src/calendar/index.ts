@@ -1,3 +1,4 @@
+export * from './date-phrases/find-date-phrase';
 export * from './day-key';
 export * from './periods';
 export * from './timestamp';

@@ -1,1 +1,2 @@
-export {};
+export * from './crisis-lines';
+export * from './detect-crisis-language';
