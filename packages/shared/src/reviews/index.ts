@@ -1,1 +1,4 @@
-export {};
+export * from './create-review';
+export * from './review-period';
+export * from './review-readiness';
+export * from './review-request';
