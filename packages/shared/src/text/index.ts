@@ -1,1 +1,2 @@
 export * from './fold-text';
+export * from './graphemes';

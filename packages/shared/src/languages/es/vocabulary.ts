@@ -1,6 +1,6 @@
 import { stemmer } from '@orama/stemmers/spanish';
 
-import type { VocabularyDefinition } from '../vocabulary-definition';
+import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
 // The Spanish list of @orama/stopwords holds content words such as "trabajo" and "acuerdo".
 const STOP_WORDS = `
@@ -20,6 +20,27 @@ const STOP_WORDS = `
 `;
 
 export const spanishVocabulary: VocabularyDefinition = {
-  stopWords: STOP_WORDS.trim().split(/\s+/),
-  stem: stemmer,
+  stopWords: parseWords(STOP_WORDS),
+  genericWords: parseWords(`
+    ir hacer dar poner tomar decir contar hablar escribir mencionar pensar sentir saber ver pasar
+    poder querer cosa tipo vez veces día tiempo último primero tal últimamente diario`),
+  referringWords: parseWords('eso ese esa ello ella ellos ellas allí ahí allá entonces después'),
+  continuationWords: parseWords('y pero'),
+  irregularForms: parseWordGroups(`
+    ir voy iba vamos, hacer hago hice hizo hicimos hecho, dar doy di dio dimos dieron,
+    poner pongo puse puso puesto, decir digo dice dije dijo dijeron dicho, ver veo vi vio vimos visto,
+    poder puedo pude pudo, querer quiero quise quiso, saber supe supo, venir viene vine vino vinieron,
+    traer traigo traje trajo, conducir conduje condujo, leer leí leyó, oír oí oyó, caer caí cayó,
+    dormir duermo durmió, morir murió muerto, pedir pido pidió, sentir siento sintió,
+    elegir elijo eligió, jugar juego jugué, pensar pienso, empezar empiezo empecé, volver vuelvo vuelto,
+    costar cuesta, contar cuento, encontrar encuentro, perder pierdo, soñar sueño, doler duele,
+    romper roto, escribir escrito, abrir abierto, almorzar almuerzo almorcé`),
+  stem: stemSpanishWord,
+  hasCompounds: false,
 };
+
+// The stemmer knows some endings only with their accents, which folding has removed.
+function stemSpanishWord(word: string): string {
+  const singular = word.replace(/(?<=[aeiou])ces$/, 'z');
+  return stemmer(singular.replace(/que$/, 'co').replace(/cion$/, 'ción')).replace(/(?<=...)i$/, '');
+}
