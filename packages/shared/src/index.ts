@@ -8,4 +8,5 @@ export * from './diary';
 export * from './languages';
 export * from './reviews';
 export * from './safety';
+export * from './search';
 export * from './text';

@@ -1,0 +1,3 @@
+export * from './highlight-matches';
+export * from './search-entries';
+export * from './search-snippet';
