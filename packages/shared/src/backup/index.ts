@@ -1,5 +1,5 @@
 export { parseDayOneJournal } from './day-one/journal';
-export type { ExportedProfile } from './export-format';
+export type { ExportedProfile } from './format';
 export { ImportError, type ImportErrorCode } from './import-error';
 export { assertImportFileSize } from './import-limits';
 export { countRecords, planMerge, type MergePlan, type RecordIdentities } from './merge-plan';

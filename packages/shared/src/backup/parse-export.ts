@@ -16,7 +16,7 @@ import {
   exportedEntrySchema,
   exportedProfileSchema,
   type ExportedProfile,
-} from './export-format';
+} from './format';
 import { ImportError } from './import-error';
 import { isStorableRecord } from './import-limits';
 import { countRecords } from './merge-plan';

@@ -1,6 +1,6 @@
 import type { Timestamp } from '../calendar';
 import type { DiaryRecords, Entry, Profile, ReminderSetting } from '../diary';
-import { EXPORT_FORMAT_NAME, EXPORT_FORMAT_VERSION, type ExportedProfile } from './export-format';
+import { EXPORT_FORMAT_NAME, EXPORT_FORMAT_VERSION, type ExportedProfile } from './format';
 import { createSlicedMapper, type ProgressListener } from './slices';
 
 export interface ExportSource {

@@ -49,8 +49,8 @@ function createFormat(timeZone: string): Intl.DateTimeFormat | null {
       hour: 'numeric',
       minute: 'numeric',
     });
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
+  } catch {
+    // For an unknown zone, Hermes on Android throws a Java exception instead of a RangeError.
+    return null;
   }
 }
