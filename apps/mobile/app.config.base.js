@@ -2,22 +2,13 @@ const path = require('node:path');
 
 const permissionPrompts = require('./locales/permission-prompts.json');
 const { version } = require('./package.json');
+const blockedAndroidPermissions = require('./plugins/blocked-android-permissions');
 const withAndroidBackupRules = require('./plugins/with-android-backup-rules');
 const withoutPushEntitlement = require('./plugins/without-push-entitlement');
 
 const LIGHT_BACKGROUND_COLOR = '#FAF7F2';
 const DARK_BACKGROUND_COLOR = '#14110E';
 const ACCENT_COLOR = '#BF7300';
-
-/** Expo's template and the libraries' manifests declare these, and Sotto uses none of them. */
-const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  // Remote push and install attribution, which come with expo-notifications.
-  'com.google.android.c2dm.permission.RECEIVE',
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-];
 
 /** Returns the configuration that the release and the development build share. */
 function createAppConfig({ projectRoot, applicationId, extra }) {
@@ -40,12 +31,15 @@ function createAppConfig({ projectRoot, applicationId, extra }) {
     ios: {
       bundleIdentifier: applicationId,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: applicationId,
       allowBackup: true,
-      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      blockedPermissions: blockedAndroidPermissions,
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         monochromeImage: resolveAsset('monochrome-icon.png'),

@@ -1,4 +1,5 @@
 const { createAppConfig } = require('./app.config.base');
+const withoutLocalNetworkPermission = require('./plugins/without-local-network-permission');
 
 function assertReleaseSettings({ relayUrl = '', aiProviderName }) {
   if (!relayUrl.startsWith('https://') || !URL.canParse(relayUrl)) {
@@ -22,5 +23,6 @@ module.exports = ({ projectRoot }) => {
   // The Expo CLI sets NODE_ENV to "production" whenever it makes a release bundle.
   if (process.env.NODE_ENV === 'production') assertReleaseSettings(extra);
 
-  return createAppConfig({ projectRoot, applicationId: 'app.sotto.journal', extra });
+  const appConfig = createAppConfig({ projectRoot, applicationId: 'app.sotto.journal', extra });
+  return { ...appConfig, plugins: [...appConfig.plugins, withoutLocalNetworkPermission] };
 };
