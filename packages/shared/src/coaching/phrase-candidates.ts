@@ -82,9 +82,9 @@ function addCandidates(root: CandidateTree, tokens: Token[]): void {
   }
 }
 
+/** Any word can close a clause, as in "the meeting ran over". */
 function canEndPhrase({ role }: Token, nextToken: Token | undefined): boolean {
-  if (role === 'qualifier') return !nextToken || nextToken.role === 'boundary';
-  return role !== 'filler';
+  return role === 'content' || role === 'repetition' || !nextToken || nextToken.role === 'boundary';
 }
 
 function getOrAddChild(node: CandidateTree, word: string): CandidateTree {

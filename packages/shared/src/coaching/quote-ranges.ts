@@ -1,3 +1,5 @@
+import { findGraphemeStart } from '../text/graphemes';
+
 /** `end` is exclusive. */
 export interface QuoteRange {
   start: number;
@@ -27,8 +29,6 @@ const CONTEXT_LENGTH = 5;
 
 // Japanese has no spaces, so a change of script is the only sign of a word boundary.
 const SCRIPT_PATTERNS = [/[ぁ-ゖ]/, /[ァ-ヺー]/, /[一-鿿々]/, /[\p{L}\p{N}\p{M}]/u];
-/** Combining marks, skin tones, the emoji joiner and low surrogates extend the character before. */
-const CONTINUATION_PATTERN = /^(?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d|[\udc00-\udfff])/u;
 const INNER_APOSTROPHE_PATTERN = /\p{L}['’]\p{L}/u;
 
 /** Returns the occurrences of `quote` that stand between quotation marks, marks included. */
@@ -58,10 +58,9 @@ function findOccurrences(text: string, quote: string): QuoteRange[] {
 }
 
 function isInsideWord(text: string, index: number): boolean {
-  const before = text.charAt(index - 1);
-  if (before === '\u200d' || CONTINUATION_PATTERN.test(text.slice(index, index + 2))) return true;
+  if (findGraphemeStart(text, index) !== index) return true;
   if (INNER_APOSTROPHE_PATTERN.test(text.slice(Math.max(0, index - 2), index + 2))) return true;
-  const script = findScriptPattern(before);
+  const script = findScriptPattern(text.charAt(index - 1));
   return script !== undefined && script === findScriptPattern(text.charAt(index));
 }
 

@@ -1,11 +1,12 @@
+import { truncateText } from './graphemes';
+
 const ELLIPSIS = '…';
 
 /** Returns at most `maxLength` UTF-16 units, with an ellipsis where `text` was cut. */
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   if (maxLength < ELLIPSIS.length) return '';
-  // A high surrogate at the end is half of a character, which is not valid in UTF-8.
-  return text.slice(0, maxLength - ELLIPSIS.length).replace(/[\ud800-\udbff]$/, '') + ELLIPSIS;
+  return truncateText(text, maxLength - ELLIPSIS.length) + ELLIPSIS;
 }
 
 /** Returns the highest cap on each of `lengths` that keeps their sum within `budget`. */
