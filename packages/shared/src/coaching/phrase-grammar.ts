@@ -14,7 +14,7 @@ export interface PhraseGrammar {
 }
 
 // Punctuation and line breaks are tokens too, so that no phrase runs across them.
-const SPACED_TOKEN_PATTERN = /[^\s.,;:!?¿¡…()"“”„«»—–]+|[^ \u00a0]/g;
+const SPACED_TOKEN_PATTERN = /[^\s.,;:!?¿¡…()"“”„«»—–[\]]+|[^ \u00a0]/g;
 /** A Japanese token is a run of kanji or katakana with its particle or its inflection. */
 const JAPANESE_TOKEN_PATTERN =
   /[おご]?[一-鿿々ァ-ヺー\w]+(?:[をはも]|が(?![らりるれっ])|[ぁ-ゖ]*)|[ぁ-ゖー]+|\S|\n/g;

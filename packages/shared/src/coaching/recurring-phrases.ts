@@ -9,7 +9,7 @@ import type { LanguageCode } from '../languages/language-code';
 import { detectCrisisLanguage } from '../safety';
 import { shortenToBudget } from '../text/text-budget';
 import { buildCandidateTree, findCandidates, type PhraseCandidate } from './phrase-candidates';
-import { buildPhraseGrammar, type PhraseGrammar } from './phrase-grammar';
+import { buildPhraseGrammar } from './phrase-grammar';
 import { listReadyEntries } from './ready-entries';
 
 /** The number of days before the coached day in which its phrases are counted. */
@@ -24,8 +24,14 @@ interface RecurringPhrasesInput {
   lang: LanguageCode;
 }
 
-interface ScoredPhrase extends RecurringPhrase {
+interface EntryMatch {
+  entry: Entry;
+  candidates: Set<PhraseCandidate>;
+}
+
+interface ScoredCandidate {
   candidate: PhraseCandidate;
+  earlierDayKeys: Set<DayKey>;
   score: number;
 }
 
@@ -35,31 +41,26 @@ export function findRecurringPhrases({
   earlierEntries,
   lang,
 }: RecurringPhrasesInput): RecurringPhrase[] {
-  const sourceEntries = listReadyEntries(dayEntries).filter(
-    (entry) => !detectCrisisLanguage(entry.text),
+  const sourceEntries = shortenToBudget(
+    listReadyEntries(dayEntries).filter((entry) => !detectCrisisLanguage(entry.text)),
+    MAX_COACH_TEXT_LENGTH,
   );
   const dayKey = sourceEntries[0]?.dayKey;
   if (!dayKey) return [];
 
   const grammar = buildPhraseGrammar(lang);
-  const dayText = shortenToBudget(sourceEntries, MAX_COACH_TEXT_LENGTH)
-    .map((entry) => entry.text)
-    .join('\n');
-  const daysByCandidate = findEarlierDays(
-    dayText,
-    listWindowEntries(earlierEntries, dayKey),
-    grammar,
-  );
+  const tree = buildCandidateTree(sourceEntries.map((entry) => entry.text).join('\n'), grammar);
+  const matches = listWindowEntries(earlierEntries, dayKey).map((entry) => ({
+    entry,
+    candidates: findCandidates(tree, entry.text, grammar),
+  }));
 
-  const phrases: ScoredPhrase[] = [];
-  daysByCandidate.forEach((earlierDayKeys, candidate) => {
-    const score = (earlierDayKeys.size + 1) * candidate.weight;
-    if (score < MIN_SCORE) return;
-    const text = grammar.joinTokens(candidate.tokens.map((token) => token.text));
-    if (text.length > MAX_RECURRING_PHRASE_LENGTH || !dayText.includes(text)) return;
-    phrases.push({ text, dayKeys: [...earlierDayKeys, dayKey].sort(), candidate, score });
-  });
-  return selectDistinctPhrases(phrases);
+  return selectWithoutCrisisEntries(matches)
+    .map(({ candidate, earlierDayKeys }) => ({
+      text: grammar.joinTokens(candidate.tokens.map((token) => token.text)),
+      dayKeys: [...earlierDayKeys, dayKey].sort(),
+    }))
+    .filter(({ text }) => text.length <= MAX_RECURRING_PHRASE_LENGTH);
 }
 
 function listWindowEntries(entries: readonly Entry[], dayKey: DayKey): Entry[] {
@@ -71,37 +72,51 @@ function listWindowEntries(entries: readonly Entry[], dayKey: DayKey): Entry[] {
   );
 }
 
-function findEarlierDays(
-  dayText: string,
-  entries: Entry[],
-  grammar: PhraseGrammar,
-): Map<PhraseCandidate, Set<DayKey>> {
-  const tree = buildCandidateTree(dayText, grammar);
+/** The crisis check is slow, so it reads only the entries that a selected phrase comes from. */
+function selectWithoutCrisisEntries(matches: EntryMatch[]): ScoredCandidate[] {
+  const selection = selectDistinctCandidates(rankCandidates(matches));
+  const allowedMatches = matches.filter(({ entry, candidates }) => {
+    const isSource = selection.some(({ candidate }) => candidates.has(candidate));
+    return !isSource || !detectCrisisLanguage(entry.text);
+  });
+  return allowedMatches.length < matches.length
+    ? selectWithoutCrisisEntries(allowedMatches)
+    : selection;
+}
+
+function rankCandidates(matches: EntryMatch[]): ScoredCandidate[] {
   const daysByCandidate = new Map<PhraseCandidate, Set<DayKey>>();
-  for (const entry of entries) {
-    const candidates = findCandidates(tree, entry.text, grammar);
-    if (candidates.size === 0 || detectCrisisLanguage(entry.text)) continue;
+  for (const { entry, candidates } of matches) {
     for (const candidate of candidates) {
       const dayKeys = daysByCandidate.get(candidate) ?? new Set();
       daysByCandidate.set(candidate, dayKeys.add(entry.dayKey));
     }
   }
-  return daysByCandidate;
+  return [...daysByCandidate]
+    .map(([candidate, earlierDayKeys]) => ({
+      candidate,
+      earlierDayKeys,
+      score: (earlierDayKeys.size + 1) * candidate.weight,
+    }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort(
+      (left, right) =>
+        right.score - left.score || right.candidate.tokens.length - left.candidate.tokens.length,
+    );
 }
 
-/** Phrases that share a content word are variants of one phrase, and the strongest is kept. */
-function selectDistinctPhrases(phrases: ScoredPhrase[]): RecurringPhrase[] {
-  const selectedPhrases: RecurringPhrase[] = [];
+/** Candidates that share a content word are variants of one phrase, and the first is kept. */
+function selectDistinctCandidates(ranking: ScoredCandidate[]): ScoredCandidate[] {
+  const selection: ScoredCandidate[] = [];
   const usedWords = new Set<string>();
-  phrases.sort((left, right) => right.score - left.score || right.text.length - left.text.length);
-  for (const { text, dayKeys, candidate } of phrases) {
-    const words = candidate.tokens
+  for (const scoredCandidate of ranking) {
+    const words = scoredCandidate.candidate.tokens
       .filter((token) => token.role === 'content')
       .map((token) => token.foldedText);
     if (words.some((word) => usedWords.has(word))) continue;
     words.forEach((word) => usedWords.add(word));
-    selectedPhrases.push({ text, dayKeys });
-    if (selectedPhrases.length === MAX_RECURRING_PHRASE_COUNT) break;
+    selection.push(scoredCandidate);
+    if (selection.length === MAX_RECURRING_PHRASE_COUNT) break;
   }
-  return selectedPhrases;
+  return selection;
 }
