@@ -1,7 +1,7 @@
 import { MAX_ASK_ANSWER_LENGTH, MAX_ASK_EXCHANGE_COUNT } from '../api';
 import { compareTimestamps } from '../calendar';
 import { hasUnchangedSources, MAX_QUESTION_LENGTH, type AskMessage, type Entry } from '../diary';
-import { truncateText } from '../text';
+import { shortenText } from '../text/text-budget';
 
 interface EarlierExchange {
   question: string;
@@ -25,8 +25,8 @@ export function listEarlierExchanges(
       const question = messages.find((message) => message.id === answer.questionId);
       if (!question || !hasUnchangedSources(answer, entriesById)) return [];
       return {
-        question: truncateText(question.text, MAX_QUESTION_LENGTH),
-        answer: truncateText(answer.text, MAX_ASK_ANSWER_LENGTH),
+        question: shortenText(question.text, MAX_QUESTION_LENGTH),
+        answer: shortenText(answer.text, MAX_ASK_ANSWER_LENGTH),
         citedEntryIds: answer.entryIds.filter((id) =>
           answer.citedDayKeys.some((dayKey) => dayKey === entriesById.get(id)?.dayKey),
         ),

@@ -7,14 +7,12 @@ import {
   type Weekday,
 } from '../calendar';
 import type { LanguageCode } from '../languages/language-code';
-import { foldText } from '../text';
 import { sortEntriesWithText, type AskSourceEntry, type SelectedEntry } from './ask-entry';
-import { addDayScores, addNeighborScores } from './day-context';
 import { refersToEarlierAnswer } from './follow-up';
-import { scoreByKeywords } from './keyword-scores';
 import { extractKeywords, type Keyword } from './keywords';
+import { fitTextBudget } from './passages';
 import { sampleEntries } from './range-sample';
-import { fitTextBudget } from './text-budget';
+import { rankEntries } from './rank-entries';
 
 export interface AskSelectionOptions {
   question: string;
@@ -38,27 +36,20 @@ export function selectAskEntries(options: AskSelectionOptions): SelectedEntry[] 
   const { question, lang, priorityEntryIds = [] } = options;
   const { range, keywords } = parseQuestion(options);
   const entries = sortEntriesWithText(options.entries);
-
-  const scoresByEntry = scoreEntries(entries, keywords, options.topicsByDayKey);
-  const getScore = (entry: AskSourceEntry): number => scoresByEntry.get(entry) ?? 0;
-  // Reversed before the stable sort, so that the newer entry wins a tie.
-  const matches = [...scoresByEntry.keys()]
-    .reverse()
-    .sort((left, right) => getScore(right) - getScore(left));
-
-  const cited = findEntries(entries, priorityEntryIds);
+  const matches = rankEntries(entries, keywords, options.topicsByDayKey);
   const found = range ? selectForRange(entries, matches, range) : matches;
+
   const hasOwnSubject = range !== null || keywords.some((keyword) => !keyword.isGeneric);
   const isFollowUp = !hasOwnSubject || refersToEarlierAnswer(question, lang);
   if (found.length === 0 && !isFollowUp) return [];
 
-  const selected = [
-    ...new Set([...cited.slice(0, MAX_PRIORITY_ENTRY_COUNT), ...found.slice(0, 30), ...cited]),
-  ].slice(0, MAX_ASK_ENTRY_COUNT);
-  return fitTextBudget(
-    selected.map((entry) => ({ entry, weight: 1 + getScore(entry) })),
-    keywords,
-  );
+  const cited = findEntries(entries, priorityEntryIds);
+  const selected = new Set([
+    ...cited.slice(0, MAX_PRIORITY_ENTRY_COUNT),
+    ...found.slice(0, MAX_ASK_ENTRY_COUNT),
+    ...cited,
+  ]);
+  return fitTextBudget([...selected].slice(0, MAX_ASK_ENTRY_COUNT), keywords);
 }
 
 function parseQuestion(options: AskSelectionOptions): {
@@ -75,32 +66,6 @@ function parseQuestion(options: AskSelectionOptions): {
     range: { ...phrase.range, endDayKey },
     keywords: extractKeywords(phrase.textWithoutPhrase, lang),
   };
-}
-
-/** Holds only the entries with a score above 0, in the order of `entries`. */
-function scoreEntries(
-  entries: AskSourceEntry[],
-  keywords: Keyword[],
-  topicsByDayKey: AskSelectionOptions['topicsByDayKey'],
-): Map<AskSourceEntry, number> {
-  const scoresByEntry = new Map<AskSourceEntry, number>();
-  if (keywords.length === 0) return scoresByEntry;
-
-  const dayKeys = entries.map((entry) => entry.dayKey);
-  const foldedTexts = entries.map(({ dayKey, text }) => {
-    const topics = topicsByDayKey?.get(dayKey);
-    return foldText(topics ? `${text}\n${topics.join('\n')}` : text);
-  });
-  const scores = addDayScores(
-    addNeighborScores(scoreByKeywords(foldedTexts, keywords), dayKeys),
-    dayKeys,
-  );
-
-  entries.forEach((entry, index) => {
-    const score = scores[index] ?? 0;
-    if (score > 0) scoresByEntry.set(entry, score);
-  });
-  return scoresByEntry;
 }
 
 function findEntries(entries: AskSourceEntry[], ids: readonly string[]): AskSourceEntry[] {

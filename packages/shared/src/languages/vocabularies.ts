@@ -16,8 +16,8 @@ export interface Vocabulary {
   referringWords: ReadonlySet<string>;
   continuationWords: ReadonlySet<string>;
   stem: (word: string) => string;
-  /** Returns the stem of `word`, followed by the stems of its irregular forms. */
-  listStems: (word: string) => string[];
+  /** Returns `word`, followed by its irregular forms. */
+  listForms: (word: string) => string[];
   hasCompounds: boolean;
 }
 
@@ -39,19 +39,21 @@ export function getVocabulary(lang: LanguageCode): Vocabulary {
 
 function buildVocabulary(definition: VocabularyDefinition): Vocabulary {
   const { stem, hasCompounds } = definition;
-  const stemWords = (words: readonly string[]): string[] => words.map(foldText).map(stem);
-  const irregularStems = definition.irregularForms.map(stemWords);
+  const irregularGroups = definition.irregularForms.map((group) => {
+    const forms = group.map(foldText);
+    return { forms, stems: forms.map(stem) };
+  });
 
   return {
     stopWords: new Set(definition.stopWords.map(foldText)),
-    genericStems: new Set(stemWords(definition.genericWords)),
+    genericStems: new Set(definition.genericWords.map(foldText).map(stem)),
     referringWords: new Set(definition.referringWords.map(foldText)),
     continuationWords: new Set(definition.continuationWords.map(foldText)),
     stem,
-    listStems: (word) => {
+    listForms: (word) => {
       const wordStem = stem(word);
-      const relatedStems = irregularStems.filter((stems) => stems.includes(wordStem)).flat();
-      return [...new Set([wordStem, ...relatedStems])];
+      const groups = irregularGroups.filter((group) => group.stems.includes(wordStem));
+      return [...new Set([word, ...groups.flatMap((group) => group.forms)])];
     },
     hasCompounds,
   };

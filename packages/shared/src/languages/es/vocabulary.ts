@@ -34,7 +34,8 @@ export const spanishVocabulary: VocabularyDefinition = {
     dormir duermo durmió, morir murió muerto, pedir pido pidió, sentir siento sintió,
     elegir elijo eligió, jugar juego jugué, pensar pienso, empezar empiezo empecé, volver vuelvo vuelto,
     costar cuesta, contar cuento, encontrar encuentro, perder pierdo, soñar sueño, doler duele,
-    romper roto, escribir escrito, abrir abierto, almorzar almuerzo almorcé`),
+    romper roto, escribir escrito, abrir abierto, almorzar almuerzo almorcé,
+    luz luces, voz voces, pez peces`),
   stem: stemSpanishWord,
   hasCompounds: false,
 };

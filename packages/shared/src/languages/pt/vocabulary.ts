@@ -17,7 +17,8 @@ export const portugueseVocabulary: VocabularyDefinition = {
     ir vou vai ia, fazer faço fiz fez fizemos feito, dar dou dei deu, dizer digo disse dito,
     ver vejo vi viu vimos visto, vir venho vim veio vieram, poder posso pude, querer quero quis,
     saber sei soube, trazer trago trouxe, ler leio li leu lido, ouvir ouço, pedir peço,
-    perder perco, dormir durmo, sentir sinto, escrever escrito, abrir aberto, morrer morto`),
+    perder perco, dormir durmo, sentir sinto, escrever escrito, abrir aberto, morrer morto,
+    pão pães, mão mãos, cão cães, som sons`),
   stem: stemPortugueseWord,
   hasCompounds: false,
 };
