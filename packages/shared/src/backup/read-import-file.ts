@@ -1,6 +1,7 @@
 import type { DiaryRecords } from '../diary';
 import type { LanguageCode } from '../languages/language-code';
 import { convertDayOneEntry, findDayOneEntries } from './day-one/journal';
+import { decodeFiles } from './decode-files';
 import { ImportError } from './import-error';
 import { assertImportFileSize, assertImportJsonSize } from './import-limits';
 import { isExportDocument, readExportDocument, type ParsedExport } from './parse-export';
@@ -24,36 +25,46 @@ interface ImportOptions {
  */
 export async function readImportFile(
   bytes: Uint8Array,
-  options: ImportOptions,
+  { lang, onProgress }: ImportOptions,
 ): Promise<ImportedFile> {
   assertImportFileSize(bytes.length);
-  if (isZip(bytes)) return readDayOneZip(bytes, options);
+  await onProgress?.(0);
+  // Decoding the text and converting its records each fill half of the progress.
+  const onDecodeProgress: ProgressListener = (fraction) => onProgress?.(fraction / 2);
+  const onConvertProgress: ProgressListener = (fraction) => onProgress?.((1 + fraction) / 2);
+
+  if (isZip(bytes)) {
+    const jsonTexts = await decodeFiles(extractJsonFiles(bytes), onDecodeProgress);
+    return convertDayOneEntries(collectDayOneEntries(jsonTexts), lang, onConvertProgress);
+  }
 
   assertImportJsonSize(bytes.length);
-  const json = parseJson(decodeText(bytes));
+  const [jsonText = ''] = await decodeFiles([bytes], onDecodeProgress);
+  const json = parseJson(jsonText);
   if (isExportDocument(json)) {
-    return { kind: 'sotto', ...(await readExportDocument(json, options.onProgress)) };
+    return { kind: 'sotto', ...(await readExportDocument(json, onConvertProgress)) };
   }
   const dayOneEntries = findDayOneEntries(json);
   if (!dayOneEntries) {
     throw new ImportError('wrongFile', 'The JSON is neither a Sotto export nor a Day One journal');
   }
-  return convertDayOneEntries(dayOneEntries, options);
+  return convertDayOneEntries(dayOneEntries, lang, onConvertProgress);
 }
 
-async function readDayOneZip(zipBytes: Uint8Array, options: ImportOptions): Promise<ImportedFile> {
-  const journals = extractJsonFiles(zipBytes)
-    .map((jsonBytes) => findDayOneEntries(parseJson(decodeText(jsonBytes))))
+function collectDayOneEntries(jsonTexts: string[]): unknown[] {
+  const journals = jsonTexts
+    .map((jsonText) => findDayOneEntries(parseJson(jsonText)))
     .filter((dayOneEntries) => dayOneEntries !== null);
   if (journals.length === 0) {
     throw new ImportError('noJournalInZip', 'The zip holds no Day One journal in JSON');
   }
-  return convertDayOneEntries(journals.flat(), options);
+  return journals.flat();
 }
 
 async function convertDayOneEntries(
   dayOneEntries: unknown[],
-  { lang, onProgress }: ImportOptions,
+  lang: LanguageCode,
+  onProgress: ProgressListener,
 ): Promise<ImportedFile> {
   const mapInSlices = createSlicedMapper(dayOneEntries.length, onProgress);
   const results = await mapInSlices(dayOneEntries, (value) => convertDayOneEntry(value, lang));
@@ -63,13 +74,4 @@ async function convertDayOneEntries(
     records: { entries, sessions: [], reviews: [], askMessages: [] },
     skippedRecordCount: dayOneEntries.length - entries.length,
   };
-}
-
-function decodeText(bytes: Uint8Array): string {
-  try {
-    // With `stream`, a file that ends inside a character is reported as truncated JSON.
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new ImportError('notUtf8', 'The file is not valid UTF-8');
-  }
 }

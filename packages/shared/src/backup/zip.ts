@@ -12,6 +12,9 @@ const ZIP_SIGNATURES = [
   [0x50, 0x4b, 0x05, 0x06],
 ];
 
+const MAX_DEFLATE_GROWTH_FACTOR = 1.2;
+const MAX_DEFLATE_OVERHEAD_BYTES = 1024;
+
 export function isZip(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURES.some((signature) =>
     signature.every((byte, index) => bytes[index] === byte),
@@ -25,8 +28,8 @@ export function extractJsonFiles(zipBytes: Uint8Array): Uint8Array[] {
     const files = unzipSync(zipBytes, {
       filter: ({ name, size, originalSize }) => {
         if (!JSON_FILE_PATH.test(name)) return false;
-        // fflate allocates the size that the archive declares and never writes past it.
-        jsonByteCount += Math.max(size, originalSize);
+        assertPlausibleSizes(size, originalSize);
+        jsonByteCount += originalSize;
         assertImportJsonSize(jsonByteCount);
         return true;
       },
@@ -35,5 +38,15 @@ export function extractJsonFiles(zipBytes: Uint8Array): Uint8Array[] {
   } catch (error) {
     if (error instanceof ImportError) throw error;
     throw new ImportError('truncated', `The zip cannot be read: ${String(error)}`);
+  }
+}
+
+// fflate never writes past the declared size, but it does spend the time to inflate what follows.
+function assertPlausibleSizes(compressedSize: number, originalSize: number): void {
+  if (compressedSize > originalSize * MAX_DEFLATE_GROWTH_FACTOR + MAX_DEFLATE_OVERHEAD_BYTES) {
+    throw new ImportError(
+      'truncated',
+      `compressedSize ${compressedSize} is too large for originalSize ${originalSize}`,
+    );
   }
 }

@@ -1,4 +1,5 @@
-const ZERO_WIDTH_SPACE = /\u200B/g;
+// A zero-width space, and the object replacement character that stands in for an attachment.
+const INVISIBLE_CHARACTER = /[\u200B\uFFFC]/g;
 const WINDOWS_LINE_BREAK = /\r\n?/g;
 const MEDIA_LINK = /!\[[^[\]\n]*\]\(dayone-moment:[\w/-]*\)/g;
 const HEADING_MARKER = /^#{1,6}(?: +|$)/gm;
@@ -9,7 +10,7 @@ const REPEATED_BLANK_LINES = /\n{3,}/g;
 export function convertToPlainText(markdown: string): string {
   return (
     markdown
-      .replace(ZERO_WIDTH_SPACE, '')
+      .replace(INVISIBLE_CHARACTER, '')
       .replace(WINDOWS_LINE_BREAK, '\n')
       .replace(MEDIA_LINK, '')
       .replace(HEADING_MARKER, '')
