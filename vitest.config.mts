@@ -2,6 +2,15 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    projects: [{ test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } }],
+    projects: [
+      {
+        test: {
+          name: 'native-config',
+          include: ['apps/mobile/test/native/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
+    ],
   },
 });
