@@ -1,0 +1,52 @@
+import type { DayKey, ReviewReply, ReviewRequest } from '@sotto/shared';
+
+import { PHRASEBOOKS } from './phrasebooks';
+import { formatDay, joinParagraphs, listQuotes } from './text';
+
+const MAX_THEME_COUNT = 3;
+
+interface DatedQuote {
+  dayKey: DayKey;
+  quote: string;
+}
+
+export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' | 'themes'> {
+  const { focus, kind, days, periodEnd } = request;
+  const { review, skills, topics, citations } = PHRASEBOOKS[focus.lang];
+  const quotes = days.flatMap(({ dayKey, text, summary }) =>
+    listQuotes([text || (summary ?? '')]).map((quote) => ({ dayKey, quote })),
+  );
+  const threads = topics
+    .map(({ theme, pattern }) => ({
+      theme,
+      quotes: quotes.filter(({ quote }) => pattern.test(quote)),
+    }))
+    .filter((thread) => thread.quotes.length > 0)
+    .sort((left, right) => countDays(right.quotes) - countDays(left.quotes))
+    .slice(0, MAX_THEME_COUNT);
+  const [mainThread = { theme: review.defaultTheme, quotes }, ...otherThreads] = threads;
+
+  const [firstQuote] = mainThread.quotes;
+  const lastQuote = mainThread.quotes.findLast(
+    ({ dayKey, quote }) => dayKey !== firstQuote?.dayKey && quote !== firstQuote?.quote,
+  );
+  const otherQuote = [...otherThreads.flatMap((thread) => thread.quotes), ...quotes].find(
+    ({ quote }) => quote !== firstQuote?.quote && quote !== lastQuote?.quote,
+  );
+  const citeQuote = (item: DatedQuote | undefined, index: number): string | undefined =>
+    item && citations[index]?.(formatDay(item.dayKey, periodEnd, focus.lang), item.quote);
+
+  const paragraphs = [
+    [review.open[kind], citeQuote(firstQuote, 0), citeQuote(lastQuote, 1)],
+    otherQuote ? [review.contrast, citeQuote(otherQuote, 0)] : [],
+    [review.close[kind], skills[focus.skill].question],
+  ];
+  return {
+    text: joinParagraphs(paragraphs, focus.lang),
+    themes: [mainThread, ...otherThreads].map(({ theme }) => theme),
+  };
+}
+
+function countDays(quotes: DatedQuote[]): number {
+  return new Set(quotes.map(({ dayKey }) => dayKey)).size;
+}

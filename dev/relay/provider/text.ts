@@ -1,0 +1,67 @@
+import type { DayKey, LanguageCode } from '@sotto/shared';
+
+import { PHRASEBOOKS } from './phrasebooks';
+import type { Topic } from './phrasebooks/phrasebook';
+
+const SENTENCE_SEGMENTER = new Intl.Segmenter('en', { granularity: 'sentence' });
+const WORD_SEGMENTER = new Intl.Segmenter('en', { granularity: 'word' });
+
+const MIN_QUOTE_WORD_COUNT = 4;
+const MAX_QUOTE_WORD_COUNT = 18;
+const MAX_QUOTE_LENGTH = 160;
+
+/** Returns the sentences of `text`, without their final punctuation. */
+export function splitSentences(text: string): string[] {
+  return [...SENTENCE_SEGMENTER.segment(text)]
+    .map(({ segment }) => segment.trim().replace(/[.!。！]{1,3}$/, ''))
+    .filter((sentence) => sentence !== '');
+}
+
+export function splitWords(text: string): string[] {
+  return [...WORD_SEGMENTER.segment(text)]
+    .filter(({ isWordLike }) => isWordLike)
+    .map(({ segment }) => segment);
+}
+
+/** Returns `sentence` if it is short, or else its first clause that is, or else its beginning. */
+export function shortenToQuote(sentence: string): string {
+  const clauses = sentence.split(/[,;:、]| [—–] /).map((clause) => clause.trim());
+  const quote = [sentence, ...clauses].find(hasQuoteLength);
+  if (quote) return quote;
+  if (sentence.length <= MAX_QUOTE_LENGTH) return sentence;
+  const cutIndex = WORD_SEGMENTER.segment(sentence).containing(MAX_QUOTE_LENGTH)?.index;
+  return sentence.slice(0, cutIndex || MAX_QUOTE_LENGTH).trim();
+}
+
+/** Returns exact substrings of `texts` that read well as quotes, in order, and at least one. */
+export function listQuotes(texts: string[]): [string, ...string[]] {
+  const quotes = [...new Set(texts.flatMap(splitSentences).map(shortenToQuote))];
+  const readableQuotes = quotes.filter((quote) => hasQuoteLength(quote) && !/["“«„「]/.test(quote));
+  const [first = '…', ...others] = readableQuotes.length > 0 ? readableQuotes : quotes;
+  return [first, ...others];
+}
+
+function hasQuoteLength(text: string): boolean {
+  if (text.length > MAX_QUOTE_LENGTH) return false;
+  const wordCount = splitWords(text).length;
+  return wordCount >= MIN_QUOTE_WORD_COUNT && wordCount <= MAX_QUOTE_WORD_COUNT;
+}
+
+export function findTopics(text: string, lang: LanguageCode): Topic[] {
+  return PHRASEBOOKS[lang].topics.filter(({ pattern }) => pattern.test(text));
+}
+
+/** Formats the day and month, with the year if it differs from that of `referenceDayKey`. */
+export function formatDay(dayKey: DayKey, referenceDayKey: DayKey, lang: LanguageCode): string {
+  const year = dayKey.slice(0, 4) === referenceDayKey.slice(0, 4) ? undefined : 'numeric';
+  const options = { day: 'numeric', month: 'long', year, timeZone: 'UTC' } as const;
+  return new Date(dayKey).toLocaleDateString(lang, options);
+}
+
+/** Joins each list of sentences into a paragraph, leaving out the absent ones. */
+export function joinParagraphs(paragraphs: (string | undefined)[][], lang: LanguageCode): string {
+  return paragraphs
+    .map((sentences) => sentences.filter(Boolean).join(lang === 'ja' ? '' : ' '))
+    .filter(Boolean)
+    .join('\n\n');
+}
