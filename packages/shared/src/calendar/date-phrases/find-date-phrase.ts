@@ -1,12 +1,16 @@
 import type { LanguageCode } from '../../languages/language-code';
+import { isClauseEnd, TOKEN_PATTERN } from '../../languages/phrase-graph';
 import { foldText } from '../../text/fold-text';
-import { shiftDayKey, type DayKey, type DayRange, type Weekday } from '../day-key';
-import { getMonthRange, getWeekRange, shiftDayKeyByMonths } from '../periods';
+import type { DayKey, DayRange, Weekday } from '../day-key';
+import type { DateExpression } from './date-expression';
+import { EXCLUSION_SYMBOL, parseTokens } from './parse-tokens';
+import { DATE_SYMBOL } from './rule';
 
 export interface DatePhraseQuery {
   text: string;
   referenceDayKey: DayKey;
   lang: LanguageCode;
+  /** Monday by default. */
   weekStartsOn?: Weekday;
 }
 
@@ -18,28 +22,67 @@ export interface DatePhrase {
   isPreviousPeriod: boolean;
 }
 
-export function findDatePhrase({
-  text,
-  referenceDayKey,
-  weekStartsOn = 1,
-}: DatePhraseQuery): DatePhrase | null {
-  const foldedText = foldText(text);
-  const yesterday = shiftDayKey(referenceDayKey, -1);
-  const ranges = {
-    yesterday: { startDayKey: yesterday, endDayKey: yesterday },
-    'last week': getWeekRange(shiftDayKey(referenceDayKey, -7), weekStartsOn),
-    'last month': getMonthRange(shiftDayKeyByMonths(referenceDayKey, -1)),
-  };
-  const match = Object.entries(ranges).find(([phrase]) => foldedText.includes(phrase));
-  if (!match) return null;
-  const [phrase, range] = match;
+interface TokenSpan {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+interface Candidate extends TokenSpan {
+  date: DateExpression;
+  range: DayRange;
+}
+
+function isInsideAny(inner: TokenSpan, spans: TokenSpan[]): boolean {
+  return spans.some(
+    (span) => span.startIndex <= inner.startIndex && span.endIndex >= inner.endIndex,
+  );
+}
+
+/** Returns the past dates among `tokens`, in text order. */
+function listCandidates(tokens: string[], query: DatePhraseQuery): Candidate[] {
+  const { lang, referenceDayKey, weekStartsOn = 1 } = query;
+  const candidates: Candidate[] = [];
+  const exclusions: TokenSpan[] = [];
+  const wordCount = tokens.filter((token) => !isClauseEnd(token)).length;
+
+  parseTokens(tokens, lang, { referenceDayKey, weekStartsOn }).forEach((terminals, startIndex) => {
+    for (const { symbol, tokenCount, value: date } of terminals) {
+      const span = { startIndex, endIndex: startIndex + tokenCount };
+      // An ambiguous word is a date when it is the whole text: "May?"
+      if (symbol === EXCLUSION_SYMBOL && wordCount > 1) exclusions.push(span);
+      if (symbol !== DATE_SYMBOL || typeof date !== 'object') continue;
+
+      const range = date.resolve(referenceDayKey);
+      // A future date also hides its parts, so that "June 2099" is not read as last June.
+      if (range && range.startDayKey <= referenceDayKey) candidates.push({ ...span, date, range });
+      else exclusions.push(span);
+    }
+  });
+  return candidates.filter((candidate) => !isInsideAny(candidate, exclusions));
+}
+
+/** Finds the longest date phrase in `text`. An ambiguous date resolves to the past. */
+export function findDatePhrase(query: DatePhraseQuery): DatePhrase | null {
+  const foldedText = foldText(query.text);
+  const tokenMatches = [...foldedText.matchAll(TOKEN_PATTERN)];
+  const tokens = tokenMatches.map(([token]) => token);
+
+  const [longest] = listCandidates(tokens, query).sort(
+    (left, right) => right.endIndex - right.startIndex - (left.endIndex - left.startIndex),
+  );
+  if (!longest) return null;
+
+  const textBefore = foldedText.slice(0, tokenMatches[longest.startIndex]?.index);
+  const textAfter = foldedText.slice(tokenMatches[longest.endIndex]?.index ?? foldedText.length);
   return {
-    range,
-    textWithoutPhrase: foldedText.replace(phrase, ' '),
-    isPreviousPeriod: phrase !== 'yesterday',
+    range: longest.range,
+    textWithoutPhrase: `${textBefore.trimEnd()} ${textAfter}`.trim(),
+    isPreviousPeriod: longest.date.isPreviousPeriod ?? false,
   };
 }
 
+/** Returns the days that `text` names, or null if it names none. */
 export function parseDateRange(query: DatePhraseQuery): DayRange | null {
   return findDatePhrase(query)?.range ?? null;
 }
