@@ -44,7 +44,7 @@ const importZones = [
       except: [feature, ...FEATURE_LEVELS.slice(0, level).flat()],
     })),
   ),
-  { target: './apps/mobile/app', from: APP, except: ['features', 'shell'] },
+  { target: './apps/mobile/app', from: APP, except: ['features', 'shell', 'components'] },
   { target: ['./apps', './packages'], from: ['./dev', './e2e', './bench'] },
   { target: APP, from: './apps/mobile/test' },
   { target: './packages', from: './apps' },

@@ -1,0 +1,34 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'lucide-react-native',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    // These run under Vitest, because they start the Expo CLI.
+    testPathIgnorePatterns: ['/test/native/'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file loads every route.
+  testTimeout: 60_000,
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: '100%',
+};

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { CenteredMessage } from './Message';
+import { NavigationBar } from './NavigationBar';
+import { ScrollScreen } from './ScrollScreen';
+
+/** For a link that matches no route, and for a record that has been deleted. */
+export function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen header={<NavigationBar />}>
+      <CenteredMessage title={t('errors.notFoundTitle')} message={t('errors.notFoundMessage')}>
+        <Button label={t('errors.backToDiary')} onPress={() => router.dismissTo('/')} />
+      </CenteredMessage>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,141 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES, SPACING, useColors } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+}
+
+function RowContent(props: RowContentProps & { children?: ReactNode }): ReactElement {
+  const { label, description, icon, isDestructive, children } = props;
+  return (
+    <>
+      {icon && <Icon glyph={icon} color={isDestructive ? 'dangerText' : 'textMuted'} />}
+      <View style={styles.labels}>
+        <Text variant="label" color={isDestructive ? 'dangerText' : 'text'}>
+          {label}
+        </Text>
+        {description && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {children}
+    </>
+  );
+}
+
+interface ActionRowProps extends RowContentProps {
+  onPress: () => void;
+  /** The current setting, shown on the right. */
+  value?: string;
+  hasChevron?: boolean;
+}
+
+export function ActionRow(props: ActionRowProps): ReactElement {
+  const { onPress, value, hasChevron = true, ...content } = props;
+  return (
+    <Touchable
+      label={value ? `${content.label}, ${value}` : content.label}
+      accessibilityHint={content.description}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowContent {...content}>
+        {value && (
+          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {hasChevron && <Icon glyph={ChevronRight} size={16} color="textMuted" />}
+      </RowContent>
+    </Touchable>
+  );
+}
+
+interface ChoiceRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One option of several, of which one is selected. */
+export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+  return (
+    <Touchable
+      label={content.label}
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowContent {...content}>
+        {isSelected && <Icon glyph={Check} color="accentText" />}
+      </RowContent>
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, so that it is one large target and one stop for a screen reader. */
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      label={content.label}
+      accessibilityHint={content.description}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <RowContent {...content}>
+        <View
+          style={[
+            styles.track,
+            isOn
+              ? {
+                  backgroundColor: colors.accent,
+                  borderColor: colors.accent,
+                  alignItems: 'flex-end',
+                }
+              : { backgroundColor: colors.surfaceMuted, borderColor: colors.textMuted },
+          ]}
+        >
+          <View
+            style={[styles.thumb, { backgroundColor: colors[isOn ? 'onAccent' : 'textMuted'] }]}
+          />
+        </View>
+      </RowContent>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flex: 1, gap: 2 },
+  value: { maxWidth: '42%', textAlign: 'right' },
+  track: { width: 48, padding: 3, borderWidth: 1, borderRadius: RADII.round },
+  thumb: { width: 20, height: 20, borderRadius: RADII.round },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { RADII, SIZES, SPACING, useColors } from '@/theme';
+import { Text } from './Text';
+import { announceMessage } from './use-announcement';
+
+const VISIBILITY_MS = 5000;
+
+export function presentToast(message: string): void {
+  Toast.show({ type: 'message', text1: message });
+  announceMessage(message);
+}
+
+function ToastBody({ message }: { message?: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+      <Text color="background">{message}</Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ text1, isVisible }) => (
+    <View aria-hidden={!isVisible}>
+      <ToastBody message={text1} />
+    </View>
+  ),
+};
+
+export function ToastLayer(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.sm}
+      visibilityTime={VISIBILITY_MS}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    marginHorizontal: SPACING.gutter,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.control,
+  },
+});

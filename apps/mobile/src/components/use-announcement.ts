@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function announceMessage(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Has the screen reader say `message` each time it changes. Null says nothing. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message) announceMessage(message);
+  }, [message]);
+}

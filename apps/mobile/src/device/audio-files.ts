@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { AudioFileStorage } from '@/services';
+import { DiaryPrivacy } from '../../modules/diary-privacy';
+
+export function createAudioFileStorage(): AudioFileStorage {
+  const directory = new Directory(Paths.document, 'audio');
+
+  return {
+    async adoptFile(recorderUri, fileName) {
+      const recorderFile = new File(recorderUri);
+      if (!recorderFile.exists) return;
+      directory.create({ idempotent: true });
+      await DiaryPrivacy.excludeFromBackup(directory.uri);
+      await recorderFile.move(new File(directory, fileName), { overwrite: true });
+    },
+    hasFile: async (fileName) => new File(directory, fileName).exists,
+    getFileUri: async (fileName) => new File(directory, fileName).uri,
+    createUploadPart: async (fileName) => ({
+      uri: new File(directory, fileName).uri,
+      name: fileName,
+      type: 'audio/mp4',
+    }),
+    async deleteFile(fileName) {
+      const file = new File(directory, fileName);
+      if (file.exists) file.delete();
+    },
+    async deleteAllFiles() {
+      if (directory.exists) directory.delete();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './date-format';
+export * from './i18n';
+export * from './use-date-format';

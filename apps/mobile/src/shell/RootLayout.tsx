@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { SheetLayer, SheetProvider, ToastLayer } from '@/components';
+import { useColors } from '@/theme';
+import { RootNavigator } from './RootNavigator';
+import { RuntimeProvider } from './RuntimeProvider';
+
+export function RootLayout(): ReactElement {
+  const colors = useColors();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <KeyboardProvider>
+        <StatusBar style="auto" />
+        <RuntimeProvider>
+          <SheetProvider>
+            <SheetLayer>
+              <RootNavigator />
+            </SheetLayer>
+          </SheetProvider>
+        </RuntimeProvider>
+        <ToastLayer />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

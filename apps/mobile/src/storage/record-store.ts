@@ -1,0 +1,141 @@
+import type { ZodType } from 'zod';
+
+import type { KeyValueStorage } from '@/services/storage';
+import { KeyIndex } from './key-index';
+
+// Android 11 and earlier bind at most 999 SQL variables per statement.
+export const MAX_BATCH_SIZE = 500;
+
+type ChangeListener = (changedKeys: string[]) => void;
+
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_BATCH_SIZE) }, (_, index) =>
+    items.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+  );
+}
+
+function parseRecord<Value>(json: string, schema: ZodType<Value>): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    // The error can quote diary text, so it is not passed on.
+    return undefined;
+  }
+}
+
+/** JSON records, one per key. The key list is read once and then kept in memory. */
+export class RecordStore {
+  /** True after `close`. A closed store rejects every write. */
+  isClosed = false;
+
+  private readonly listeners = new Set<ChangeListener>();
+  private readonly damagedJsonByKey = new Map<string, string>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly index: KeyIndex,
+  ) {}
+
+  static async open(storage: KeyValueStorage): Promise<RecordStore> {
+    return new RecordStore(storage, new KeyIndex(await storage.getAllKeys()));
+  }
+
+  hasKey(key: string): boolean {
+    return this.index.has(key);
+  }
+
+  /** Lists the keys with one prefix, or with any prefix from the first to the last, in order. */
+  listKeys(firstPrefix: string, lastPrefix = firstPrefix): string[] {
+    return this.index.list(firstPrefix, lastPrefix);
+  }
+
+  /** Returns null for a missing or a damaged record. Rejects when the storage cannot be read. */
+  async read<Value>(key: string, schema: ZodType<Value>): Promise<Value | null> {
+    if (!this.hasKey(key)) return null;
+    const [value] = await this.readMany([key], schema);
+    return value ?? null;
+  }
+
+  /** Returns the records in the order of `keys`, without the missing and the damaged ones. */
+  async readMany<Value>(keys: readonly string[], schema: ZodType<Value>): Promise<Value[]> {
+    const values: Value[] = [];
+    for (const batch of splitIntoBatches(keys)) {
+      const jsonByKey = await this.storage.getMany(batch);
+      for (const key of batch) {
+        const json = jsonByKey[key];
+        if (typeof json !== 'string') continue;
+        const value = parseRecord(json, schema);
+        if (value === undefined) this.damagedJsonByKey.set(key, json);
+        else values.push(value);
+      }
+    }
+    return values;
+  }
+
+  /** Writes at most `MAX_BATCH_SIZE` records in one transaction. */
+  write(valuesByKey: Record<string, unknown>): Promise<void> {
+    return this.enqueueWrite(() => this.commit(valuesByKey));
+  }
+
+  /** Reads, changes and writes a record with no write in between. A null result writes nothing. */
+  update<Value>(
+    key: string,
+    schema: ZodType<Value>,
+    getNextValue: (currentValue: Value | null) => Value | null,
+  ): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const nextValue = getNextValue(await this.read(key, schema));
+      if (nextValue !== null) await this.commit({ [key]: nextValue });
+    });
+  }
+
+  remove(keys: readonly string[]): Promise<void> {
+    return this.enqueueWrite(async () => {
+      for (const batch of splitIntoBatches(keys)) {
+        await this.storage.removeMany(batch);
+        batch.forEach((key) => this.index.delete(key));
+        this.listeners.forEach((listener) => listener(batch));
+      }
+    });
+  }
+
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Resolves once the write in progress has ended. A reply that arrives later saves nothing. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.lastWrite;
+  }
+
+  private enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
+    const write = this.lastWrite.then(() => {
+      if (this.isClosed) throw new Error('Cannot write to a closed RecordStore');
+      return runWrite();
+    });
+    this.lastWrite = Promise.allSettled([write]);
+    return write;
+  }
+
+  private async commit(valuesByKey: Record<string, unknown>): Promise<void> {
+    const jsonByKey: Record<string, string> = {};
+    for (const [key, value] of Object.entries(valuesByKey)) {
+      jsonByKey[key] = JSON.stringify(value);
+      // What could not be read is set aside rather than overwritten.
+      const damagedJson = this.damagedJsonByKey.get(key);
+      if (damagedJson !== undefined) jsonByKey[`damaged:${key}`] = damagedJson;
+    }
+    await this.storage.setMany(jsonByKey);
+
+    const keys = Object.keys(jsonByKey);
+    for (const key of keys) {
+      this.index.add(key);
+      this.damagedJsonByKey.delete(key);
+    }
+    this.listeners.forEach((listener) => listener(keys));
+  }
+}

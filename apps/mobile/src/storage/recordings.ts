@@ -1,0 +1,38 @@
+import { compareTimestamps, languageCodeSchema, timestampSchema } from '@sotto/shared';
+import { z } from 'zod';
+
+import type { RecordStore } from './record-store';
+
+export const RECORDING_PREFIX = 'recording:';
+
+/**
+ * Exists from the moment a recording starts until its audio file is deleted, so that a launch
+ * after a kill finds every file and knows what it was for. An entry has its recording's id.
+ */
+const recordingSchema = z.object({
+  id: z.string(),
+  purpose: z.enum(['entry', 'intro']),
+  createdAt: timestampSchema,
+  lang: languageCodeSchema,
+  /** Where the recorder writes, until the file has moved to the audio directory. */
+  recorderUri: z.string().nullable(),
+});
+export type Recording = z.infer<typeof recordingSchema>;
+
+export function getRecordingKey(id: string): string {
+  return RECORDING_PREFIX + id;
+}
+
+export function getAudioFileName(id: string): string {
+  return `${id}.m4a`;
+}
+
+/** Oldest first. */
+export async function readRecordings(store: RecordStore): Promise<Recording[]> {
+  const recordings = await store.readMany(store.listKeys(RECORDING_PREFIX), recordingSchema);
+  return recordings.sort((left, right) => compareTimestamps(left.createdAt, right.createdAt));
+}
+
+export function saveRecording(store: RecordStore, recording: Recording): Promise<void> {
+  return store.write({ [getRecordingKey(recording.id)]: recording });
+}

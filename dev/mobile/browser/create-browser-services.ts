@@ -1,0 +1,26 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+
+import { presentToast } from '@/components';
+import { createPortableServices } from '@/device/create-portable-services';
+import type { Services } from '@/services';
+import { createBrowserAudioFiles } from './audio-files';
+import { installPreviewPatches } from './preview-patches';
+
+export function createBrowserServices(relayUrl: string): Services {
+  installPreviewPatches();
+  const portableServices = createPortableServices();
+
+  return {
+    ...portableServices,
+    http: axios.create({ baseURL: relayUrl }),
+    system: {
+      ...portableServices.system,
+      openSettings: async () => presentToast('On a phone, this opens the system settings.'),
+    },
+    // The browser's wake lock rejects in a headless or hidden page.
+    screenWake: { acquire: () => undefined, release: () => undefined },
+    secureStorage: createAsyncStorage('sotto-keychain'),
+    audioFiles: createBrowserAudioFiles(),
+  };
+}

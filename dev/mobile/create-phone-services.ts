@@ -1,0 +1,7 @@
+import { createDeviceServices } from '@/device/create-device-services';
+import type { Services } from '@/services';
+
+/** A development build uses the phone's real services, except for the store. */
+export function createPhoneServices(relayUrl: string): Services {
+  return { ...createDeviceServices(relayUrl) };
+}
