@@ -109,6 +109,13 @@ describe('dates', () => {
     ]);
   });
 
+  test.each(['2024-06-01 10:00:00Z', '2024-06-01T12:00:00+0200'])(
+    'reads the date %s',
+    (creationDate) => {
+      expect(parseEntries({ creationDate })[0].createdAt).toBe('2024-06-01T11:00:00.000+01:00');
+    },
+  );
+
   test("keeps a clock time that the device's zone skips", () => {
     vi.stubEnv('TZ', 'America/New_York');
 

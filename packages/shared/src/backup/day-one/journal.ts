@@ -25,7 +25,7 @@ const dayOneEntrySchema = z.object({
     .regex(/^[\w-]{16,48}$/)
     .nullable()
     .catch(null),
-  creationDate: timestampSchema,
+  creationDate: z.string().transform(normalizeTimestamp).pipe(timestampSchema),
   timeZone: z.string().nullable().catch(null),
   text: z.string(),
 });
@@ -83,6 +83,11 @@ export function convertDayOneEntry(value: unknown, lang: LanguageCode): Entry | 
     lang,
   };
   return isStorableRecord(entry) ? entry : null;
+}
+
+/** Converters also write a space for the `T`, and an offset with no colon. */
+function normalizeTimestamp(text: string): string {
+  return text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
 
 /** FNV-1a. It only has to tell apart entries that have the same creation date and no uuid. */
