@@ -20,22 +20,35 @@ interface Picture {
   barColor: string;
   horizonColor: string;
   horizonWidth: number;
-  backgroundColor?: string;
+  /** The color behind the logo. It is painted only when `isOpaque` is set. */
+  backgroundColor: string;
+  isOpaque?: boolean;
 }
 
-const ICON = { sizePx: 1024, barColor: '#F6B73C', horizonColor: '#F5EFE6', horizonWidth: 3 };
+const ICON = {
+  sizePx: 1024,
+  barColor: '#F6B73C',
+  horizonColor: '#F5EFE6',
+  horizonWidth: 3,
+  backgroundColor: '#14110E',
+};
 // Android reads only the alpha channel of a themed icon and of a notification icon.
-const ALPHA_MASK = { ...ICON, barColor: '#FFFFFF', horizonColor: '#FFFFFF' };
+const ALPHA_MASK = {
+  ...ICON,
+  barColor: '#FFFFFF',
+  horizonColor: '#FFFFFF',
+  backgroundColor: 'transparent',
+};
 const SPLASH = { ...ICON, logoScale: 0.98, horizonWidth: LOGO_HORIZON.strokeWidth };
 // A launcher's mask is certain to keep only the central 66 of an adaptive icon's 108 dp.
 const ADAPTIVE_LOGO_SCALE = 0.56;
 
 const PICTURES: Picture[] = [
-  { ...ICON, fileName: 'icon.png', logoScale: 0.84, backgroundColor: '#14110E' },
+  { ...ICON, fileName: 'icon.png', logoScale: 0.84, isOpaque: true },
   { ...ICON, fileName: 'adaptive-icon.png', logoScale: ADAPTIVE_LOGO_SCALE },
   { ...ALPHA_MASK, fileName: 'monochrome-icon.png', logoScale: ADAPTIVE_LOGO_SCALE },
   { ...ALPHA_MASK, fileName: 'notification-icon.png', sizePx: 96, logoScale: 1.3, horizonWidth: 5 },
-  { ...SPLASH, fileName: 'splash-light.png', horizonColor: '#1F1B16' },
+  { ...SPLASH, fileName: 'splash-light.png', horizonColor: '#1F1B16', backgroundColor: '#FAF7F2' },
   { ...SPLASH, fileName: 'splash-dark.png' },
 ];
 
@@ -43,7 +56,10 @@ function renderBar(x: number, y: number, height: number): string {
   return `<rect x="${x}" y="${y}" width="${LOGO_BAR_WIDTH}" height="${height}" rx="${LOGO_BAR_WIDTH / 2}"/>`;
 }
 
-function renderSvg({ sizePx, logoScale, barColor, horizonColor, horizonWidth }: Picture): string {
+function renderSvg(picture: Picture): string {
+  const { sizePx, logoScale, barColor, horizonColor, horizonWidth, backgroundColor } = picture;
+  // Expo's resizing darkens translucent pixels, so the reflection is mixed with the background here.
+  const reflectionColor = `color-mix(in srgb, ${barColor} 35%, ${backgroundColor})`;
   const { width, height } = LOGO_VIEW_BOX;
   const side = width / logoScale;
   const viewBox = [(width - side) / 2, (height - side) / 2, side, side].join(' ');
@@ -55,7 +71,7 @@ function renderSvg({ sizePx, logoScale, barColor, horizonColor, horizonWidth }: 
   );
   return `<svg width="${sizePx}" height="${sizePx}" viewBox="${viewBox}" display="block">
     <g fill="${barColor}">${sunBars.join('')}</g>
-    <g fill="${barColor}" opacity="0.35">${reflectionBars.join('')}</g>
+    <g fill="${reflectionColor}">${reflectionBars.join('')}</g>
     <path d="M0 ${LOGO_HORIZON.y}H${width}" stroke="${horizonColor}" stroke-width="${horizonWidth}" stroke-linecap="round"/>
   </svg>`;
 }
@@ -64,7 +80,8 @@ const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' })
 const browser = await chromium.launch({ executablePath });
 const page = await browser.newPage();
 for (const picture of PICTURES) {
-  const { fileName, sizePx, backgroundColor = 'transparent' } = picture;
+  const { fileName, sizePx, isOpaque } = picture;
+  const backgroundColor = isOpaque ? picture.backgroundColor : 'transparent';
   await page.setViewportSize({ width: sizePx, height: sizePx });
   await page.setContent(
     `<body style="margin: 0; background: ${backgroundColor}">${renderSvg(picture)}</body>`,
