@@ -1,3 +1,4 @@
+/* global __dirname */
 const fs = require('node:fs/promises');
 const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
