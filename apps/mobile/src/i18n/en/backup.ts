@@ -1,1 +1,5 @@
-export const backup = {} as const;
+export const backup = {
+  offer: {
+    link: 'Restore or import a diary',
+  },
+} as const;
