@@ -1,3 +1,4 @@
+export * from './all-entries';
 export * from './describe-call-error';
 export * from './open-runtime';
 export * from './runtime-context';
