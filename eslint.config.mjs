@@ -80,7 +80,14 @@ export default defineConfig(
     rules: {
       'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { 'newlines-between': 'ignore' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@sotto/**', group: 'external' }],
+          pathGroupsExcludedImportTypes: [],
+        },
+      ],
     },
   },
   {

@@ -14,6 +14,7 @@ export * from './MenuButton';
 export * from './Message';
 export * from './NavigationBar';
 export * from './NotFoundScreen';
+export * from './OptionCard';
 export * from './PageTitle';
 export * from './QueryFallback';
 export * from './Row';

@@ -1,1 +1,31 @@
-export const profile = {} as const;
+export const profile = {
+  skillTitle: 'What would you like to grow?',
+  skillSubtitle: 'Pick one. You can change it any time.',
+  skills: {
+    selfAwareness: { name: 'Self-awareness', description: 'See your patterns' },
+    selfCompassion: { name: 'Self-compassion', description: 'Be on your own side' },
+    presence: { name: 'Presence', description: 'Be where you are' },
+    boundaries: { name: 'Boundaries', description: 'Say no, kindly' },
+    courage: { name: 'Courage', description: 'Do the hard thing' },
+    gratitude: { name: 'Gratitude', description: 'Notice what’s good' },
+    patience: { name: 'Patience', description: 'Let things take time' },
+    clarity: { name: 'Clarity', description: 'Know what matters' },
+  },
+  goalsTitle: 'What are you working towards?',
+  goalsSubtitle: 'Pick up to three, or write your own.',
+  goalsLimit: 'That’s three. Remove one to choose another.',
+  ownGoal: 'Your own goal',
+  ownGoalPlaceholder: 'In your own words…',
+  addGoal: 'Add goal',
+  suggestedGoals: {
+    stress: 'Feel less stressed',
+    sleep: 'Sleep better',
+    selfKindness: 'Be kinder to myself',
+    relationships: 'Be closer to the people I love',
+    work: 'Keep work in its place',
+    feelings: 'Understand my feelings',
+    direction: 'Work out what I want',
+  },
+  language: 'Language',
+  languageNote: 'For the app, your recordings and your coaching.',
+} as const;

@@ -1,0 +1,1 @@
+export { EditGoalsScreen as default } from '@/features/profile';

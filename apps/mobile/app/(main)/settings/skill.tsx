@@ -1,0 +1,1 @@
+export { EditSkillScreen as default } from '@/features/profile';
