@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 // Polling also follows a change of the clock or the time zone, which a midnight timer would miss.
 const POLL_INTERVAL_MS = 10_000;
 
-function subscribeToClock(listener: () => void): () => void {
+export function subscribeToClock(listener: () => void): () => void {
   const interval = setInterval(listener, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', listener);
   return () => {

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetLayer, SheetProvider, ToastLayer } from '@/components';
+import { CreditsProvider } from '@/features/credits';
 import { useColors } from '@/theme';
 import { RootNavigator } from './RootNavigator';
 import { RuntimeProvider } from './RuntimeProvider';
@@ -16,9 +17,11 @@ export function RootLayout(): ReactElement {
         <StatusBar style="auto" />
         <RuntimeProvider>
           <SheetProvider>
-            <SheetLayer>
-              <RootNavigator />
-            </SheetLayer>
+            <CreditsProvider>
+              <SheetLayer>
+                <RootNavigator />
+              </SheetLayer>
+            </CreditsProvider>
           </SheetProvider>
         </RuntimeProvider>
         <ToastLayer />
