@@ -45,6 +45,7 @@ export function buildAskRequest(options: AskRequestOptions): PreparedAskRequest 
           weekStartsOn,
           topicsByDayKey,
           priorityEntryIds: citedEntryIds,
+          previousQuestion: exchanges[exchanges.length - 1]?.question,
         });
   if (selected.length === 0) return null;
 

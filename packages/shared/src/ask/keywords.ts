@@ -11,13 +11,14 @@ export interface Keyword {
   countMatches: MatchCounter;
 }
 
-const CONTRACTION_ENDING = /n't\b|'(?:ll|re|ve)\b/g;
+/** English negations and verb endings, whose pieces ("ca", "ve") would pass for words. */
+const CONTRACTION_PATTERN = /\b\w+n't\b|'(?:ll|re|ve)\b/g;
 
 /** Returns one keyword for each distinct content word of `question`. */
 export function extractKeywords(question: string, lang: LanguageCode): Keyword[] {
   const keywordsByStem = new Map<string, Keyword>();
 
-  for (const word of splitWords(foldText(question).replace(CONTRACTION_ENDING, ''))) {
+  for (const word of splitWords(foldText(question).replace(CONTRACTION_PATTERN, ''))) {
     const vocabulary = getVocabulary(JAPANESE_CHARACTER.test(word) ? 'ja' : lang);
     if (vocabulary.stopWords.has(word) || /^[a-z]$/.test(word)) continue;
 

@@ -1,5 +1,5 @@
 import { MAX_ASK_TEXT_LENGTH } from '../api';
-import { findGraphemeStart, foldText } from '../text';
+import { findGraphemeStart } from '../text';
 import { findLengthCap } from '../text/text-budget';
 import type { SelectedEntry } from './ask-entry';
 import { scoreByKeywords } from './keyword-scores';
@@ -8,7 +8,7 @@ import type { Keyword } from './keywords';
 const OMISSION_MARK = ' … ';
 const SENTENCE_PATTERN = /[^.!?。！？\n]*(?:[.!?。！？\n]+\s*|$)/g;
 
-/** A match and both its neighbours fit in the smallest share of the budget, 400 characters. */
+/** A match and both its neighbors fit in the smallest share of the budget, 400 characters. */
 const MAX_SEGMENT_LENGTH = 130;
 const SEGMENT_END = /[\s。！？、]$/;
 const OVERLAP_LENGTH = 10;
@@ -80,7 +80,7 @@ function scoreSegments(segments: string[], keywords: Keyword[]): number[] {
       ? segment
       : segment + (segments[index + 1] ?? '').slice(0, OVERLAP_LENGTH),
   );
-  return scoreByKeywords(texts.map(foldText), keywords);
+  return [...scoreByKeywords(texts, keywords)];
 }
 
 function spreadScores(scores: number[]): number[] {

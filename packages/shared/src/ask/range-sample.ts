@@ -22,7 +22,7 @@ export function sampleEntries<T extends { text: string }>(entries: T[], count: n
 }
 
 /** Returns at most `groupCount` consecutive groups, none empty. The first is among the largest. */
-export function splitEvenly<T>(items: T[], groupCount: number): T[][] {
+function splitEvenly<T>(items: T[], groupCount: number): T[][] {
   const count = Math.min(groupCount, items.length);
   const getStart = (index: number): number => Math.ceil((index * items.length) / count);
   return Array.from({ length: count }, (_, index) =>

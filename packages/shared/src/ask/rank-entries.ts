@@ -1,7 +1,5 @@
 import type { DayKey } from '../calendar';
-import { foldText } from '../text';
 import type { AskSourceEntry } from './ask-entry';
-import { addDayScores, addNeighborScores } from './day-context';
 import { scoreByKeywords } from './keyword-scores';
 import type { Keyword } from './keywords';
 
@@ -13,13 +11,13 @@ export function rankEntries(
 ): AskSourceEntry[] {
   if (keywords.length === 0) return [];
 
-  const dayKeys = entries.map((entry) => entry.dayKey);
-  const foldedTexts = entries.map(({ dayKey, text }) => {
+  const texts = entries.map(({ dayKey, text }) => {
     const topics = topicsByDayKey?.get(dayKey);
-    return foldText(topics ? `${text}\n${topics.join('\n')}` : text);
+    return topics ? [text, ...topics].join('\n') : text;
   });
-  const keywordScores = scoreByKeywords(foldedTexts, keywords);
-  const scores = addDayScores(addNeighborScores(keywordScores, dayKeys), dayKeys);
+  const areOnSameDay = (index: number, nearbyIndex: number): boolean =>
+    entries[index]?.dayKey === entries[nearbyIndex]?.dayKey;
+  const scores = scoreByKeywords(texts, keywords, areOnSameDay);
 
   return entries
     .map((entry, index) => ({ entry, score: scores[index] ?? 0 }))

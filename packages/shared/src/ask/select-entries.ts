@@ -24,6 +24,8 @@ export interface AskSelectionOptions {
   topicsByDayKey?: ReadonlyMap<DayKey, readonly string[]>;
   /** The entries that the previous answers cited, most important first. */
   priorityEntryIds?: readonly string[];
+  /** Its words locate the cited passage in a long entry, which a follow-up's own words may not. */
+  previousQuestion?: string;
 }
 
 const MAX_PRIORITY_ENTRY_COUNT = 10;
@@ -33,23 +35,23 @@ const MAX_OUT_OF_RANGE_ENTRY_COUNT = 10;
 
 /** Returns the entries to send with `question`, most relevant first, or none when nothing matches. */
 export function selectAskEntries(options: AskSelectionOptions): SelectedEntry[] {
-  const { question, lang, priorityEntryIds = [] } = options;
+  const { question, lang, priorityEntryIds = [], previousQuestion = '' } = options;
   const { range, keywords } = parseQuestion(options);
   const entries = sortEntriesWithText(options.entries);
+  const cited = findEntries(entries, priorityEntryIds);
+  const carried = cited.slice(0, MAX_PRIORITY_ENTRY_COUNT);
+  const slotCount = MAX_ASK_ENTRY_COUNT - carried.length;
+
   const matches = rankEntries(entries, keywords, options.topicsByDayKey);
-  const found = range ? selectForRange(entries, matches, range) : matches;
+  const found = range ? selectForRange(entries, matches, range, slotCount) : matches;
 
   const hasOwnSubject = range !== null || keywords.some((keyword) => !keyword.isGeneric);
   const isFollowUp = !hasOwnSubject || refersToEarlierAnswer(question, lang);
   if (found.length === 0 && !isFollowUp) return [];
 
-  const cited = findEntries(entries, priorityEntryIds);
-  const selected = new Set([
-    ...cited.slice(0, MAX_PRIORITY_ENTRY_COUNT),
-    ...found.slice(0, MAX_ASK_ENTRY_COUNT),
-    ...cited,
-  ]);
-  return fitTextBudget([...selected].slice(0, MAX_ASK_ENTRY_COUNT), keywords);
+  const selected = new Set([...carried, ...found.slice(0, MAX_ASK_ENTRY_COUNT), ...cited]);
+  const passageKeywords = [...keywords, ...extractKeywords(previousQuestion, lang)];
+  return fitTextBudget([...selected].slice(0, MAX_ASK_ENTRY_COUNT), passageKeywords);
 }
 
 function parseQuestion(options: AskSelectionOptions): {
@@ -75,15 +77,17 @@ function findEntries(entries: AskSourceEntry[], ids: readonly string[]): AskSour
     .sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
 }
 
+/** Returns the matches in `range`, then a sample of its other entries, then the matches outside. */
 function selectForRange(
   entries: AskSourceEntry[],
   matches: AskSourceEntry[],
   range: DayRange,
+  slotCount: number,
 ): AskSourceEntry[] {
   const isInRange = (entry: AskSourceEntry): boolean => isDayInRange(entry.dayKey, range);
   const outside = matches.filter((entry) => !isInRange(entry));
-  const slotCount = MAX_ASK_ENTRY_COUNT - Math.min(outside.length, MAX_OUT_OF_RANGE_ENTRY_COUNT);
-  const inside = new Set(matches.filter(isInRange).slice(0, slotCount));
+  const rangeSlotCount = slotCount - Math.min(outside.length, MAX_OUT_OF_RANGE_ENTRY_COUNT);
+  const inside = new Set(matches.filter(isInRange).slice(0, rangeSlotCount));
   const unmatched = entries.filter((entry) => isInRange(entry) && !inside.has(entry));
-  return [...inside, ...sampleEntries(unmatched, slotCount - inside.size), ...outside];
+  return [...inside, ...sampleEntries(unmatched, rangeSlotCount - inside.size), ...outside];
 }

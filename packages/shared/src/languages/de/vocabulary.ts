@@ -22,7 +22,11 @@ export const germanVocabulary: VocabularyDefinition = {
     bringen brachte, bleiben blieb, verlieren verlor, gewinnen gewann gewonnen, beginnen begann begonnen,
     vergessen vergaß, bekommen bekam, leihen lieh, rufen rief, ziehen zog, brechen brach gebrochen,
     sterben starb gestorben, tragen trug, sitzen saß gesessen, stehen stand, liegen lag,
-    streichen strich, schneiden schnitt, entscheiden entschied, empfehlen empfahl empfohlen`),
+    streichen strich, schneiden schnitt, entscheiden entschied, empfehlen empfahl empfohlen,
+    anrufen angerufen, einkaufen eingekauft, aufräumen aufgeräumt, einladen eingeladen,
+    abholen abgeholt, ausgeben ausgegeben, anfangen angefangen, aufstehen aufgestanden,
+    umziehen umgezogen umzug, mitbringen mitgebracht, ausleihen ausgeliehen, anmelden angemeldet,
+    üben geübt, säen gesät, ei eier`),
   stem: stemGermanWord,
   hasCompounds: true,
 };
@@ -30,5 +34,5 @@ export const germanVocabulary: VocabularyDefinition = {
 // The stemmer keeps the "ge" of a participle and the "t" of verb endings: gekauft, kaufte, kaufen.
 function stemGermanWord(word: string): string {
   const withoutPrefix = word.replace(/^(ab|an|auf|aus|ein|mit|um|vor|zu)?ge(?=.{3,}(t|en)$)/, '$1');
-  return stemmer(withoutPrefix).replace(/(?<=.{3})e?t$/, '');
+  return stemmer(withoutPrefix.replace(/(?<=.{4})innen$/, 'in')).replace(/(?<=.{3})e?t$/, '');
 }

@@ -26,6 +26,7 @@ export const englishVocabulary: VocabularyDefinition = {
     understand understood, wake woke woken, wear wore worn, win won, write wrote written,
     die died dying, lie lied lying, try tried, cry cried,
     child children kid, person people, man men, woman women, foot feet, tooth teeth, mouse mice,
+    goose geese, bus buses, loaf loaves, scarf scarves, dye dyed, tie tied,
     knife knives, shelf shelves, wife wives, mother mom mum, father dad`),
   stem: stemmer,
   hasCompounds: false,

@@ -35,13 +35,19 @@ export const spanishVocabulary: VocabularyDefinition = {
     elegir elijo eligió, jugar juego jugué, pensar pienso, empezar empiezo empecé, volver vuelvo vuelto,
     costar cuesta, contar cuento, encontrar encuentro, perder pierdo, soñar sueño, doler duele,
     romper roto, escribir escrito, abrir abierto, almorzar almuerzo almorcé,
+    probar pruebo, recordar recuerdo, cerrar cierro, despertar despierto, volar vuelo,
     luz luces, voz voces, pez peces`),
   stem: stemSpanishWord,
   hasCompounds: false,
 };
 
-// The stemmer knows some endings only with their accents, which folding has removed.
+// The stemmer does not undo spelling changes (lápices, pesqué, organicé), and knows some endings
+// only with their accents, which folding has removed.
 function stemSpanishWord(word: string): string {
-  const singular = word.replace(/(?<=[aeiou])ces$/, 'z');
-  return stemmer(singular.replace(/que$/, 'co').replace(/cion$/, 'ción')).replace(/(?<=...)i$/, '');
+  const baseWord = word
+    .replace(/(?<=[aeiou])ces$/, 'z')
+    .replace(/que$/, 'co')
+    .replace(/ice$/, 'izo')
+    .replace(/cion$/, 'ción');
+  return stemmer(baseWord).replace(/(?<=...)i$/, '');
 }

@@ -20,7 +20,8 @@ export const frenchVocabulary: VocabularyDefinition = {
     vivre vécu, naître né née, mourir mort, offrir offert, ouvrir ouvert, découvrir découvert,
     apprendre appris, comprendre compris, promettre promis, perdre perdu, vendre vendu,
     rendre rendu, entendre entendu, répondre répondu, attendre attendu, courir couru,
-    peindre peint, coudre cousu, connaître connu, apercevoir aperçu, œil yeux, travail travaux`),
+    peindre peint, coudre cousu, connaître connu, apercevoir aperçu, œil yeux, travail travaux,
+    payer paie, jeu jeux, feu feux`),
   stem: stemFrenchWord,
   hasCompounds: false,
 };

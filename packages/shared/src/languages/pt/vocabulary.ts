@@ -26,10 +26,12 @@ export const portugueseVocabulary: VocabularyDefinition = {
 /** Endings that change a word's spelling in a way that the stemmer does not undo. */
 const BASE_ENDINGS: readonly (readonly [RegExp, string])[] = [
   [/[oa]es$/, 'ao'],
+  [/(?<=..)a(cao|mento)s?$/, 'ar'],
   [/(?<=.[aeo])is$/, 'l'],
   [/ns$/, 'm'],
   [/quei$/, 'cou'],
   [/guei$/, 'gou'],
+  [/(?<=..)ei$/, 'ou'],
 ];
 
 function stemPortugueseWord(word: string): string {
