@@ -22,7 +22,7 @@ const LAYER_IMPORTS = {
   theme: [],
   services: [],
   i18n: ['services'],
-  device: ['services'],
+  device: ['services', 'i18n'],
   storage: ['services'],
   api: ['services', 'storage'],
   components: ['theme', 'i18n', 'services'],

@@ -2,8 +2,10 @@ import axios from 'axios';
 
 import type { Services } from '@/services';
 import { FakeAudioFiles, FakeRecorder, useFakePlayer } from './fakes/audio';
+import { FakeAuthenticator } from './fakes/authenticator';
 import { FakeKeyValueStorage, FakeSecureStorage } from './fakes/key-value-storage';
 import { FakeRelay } from './fakes/relay';
+import { FakeReminders, FakeTimePicker } from './fakes/reminders';
 import { FakeNetwork, FakeScreenWake, FakeSystem } from './fakes/system';
 
 /** The app's `Services`, with the fakes' own controls, the recorder and the relay behind them. */
@@ -20,6 +22,9 @@ export function createFakePhone(relay = new FakeRelay()) {
     keyValueStorage: new FakeKeyValueStorage(),
     secureStorage: new FakeSecureStorage(),
     audioFiles,
+    authenticator: new FakeAuthenticator(),
+    reminders: new FakeReminders(),
+    TimePicker: FakeTimePicker,
     useRecorder: () => recorder,
     usePlayer: useFakePlayer,
   } satisfies Services;

@@ -5,7 +5,10 @@ import { presentToast } from '@/components';
 import { createPortableServices } from '@/device/create-portable-services';
 import type { Services } from '@/services';
 import { createBrowserAudioFiles } from './audio-files';
+import { browserAuthenticator } from './authenticator';
 import { installPreviewPatches } from './preview-patches';
+import { browserReminders } from './reminders';
+import { TimeInput } from './TimeInput';
 
 export function createBrowserServices(relayUrl: string): Services {
   installPreviewPatches();
@@ -22,5 +25,8 @@ export function createBrowserServices(relayUrl: string): Services {
     screenWake: { acquire: () => undefined, release: () => undefined },
     secureStorage: createAsyncStorage('sotto-keychain'),
     audioFiles: createBrowserAudioFiles(),
+    authenticator: browserAuthenticator,
+    reminders: browserReminders,
+    TimePicker: TimeInput,
   };
 }

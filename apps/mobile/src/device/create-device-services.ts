@@ -2,9 +2,12 @@ import axios from 'axios';
 
 import type { Services } from '@/services';
 import { createAudioFileStorage } from './audio-files';
+import { authenticator } from './authenticator';
 import { createPortableServices } from './create-portable-services';
+import { createReminders } from './reminders';
 import { screenWake } from './screen-wake';
 import { secureStorage } from './secure-storage';
+import { TimePicker } from './TimePicker';
 
 export function createDeviceServices(relayUrl: string): Services {
   return {
@@ -12,6 +15,9 @@ export function createDeviceServices(relayUrl: string): Services {
     http: axios.create({ baseURL: relayUrl }),
     screenWake,
     secureStorage,
+    authenticator,
+    reminders: createReminders(),
+    TimePicker,
     audioFiles: createAudioFileStorage(),
   };
 }

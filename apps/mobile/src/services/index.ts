@@ -1,4 +1,6 @@
 export type * from './audio';
+export type * from './authenticator';
+export type * from './reminders';
 export * from './services';
 export type * from './storage';
 export type * from './system';

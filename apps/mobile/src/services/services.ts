@@ -1,7 +1,9 @@
 import type { AxiosInstance } from 'axios';
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 
 import type { AudioFileStorage, Player, Recorder } from './audio';
+import type { Authenticator } from './authenticator';
+import type { Reminders, TimePickerProps } from './reminders';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { AppConfig, Network, ScreenWake, System } from './system';
 
@@ -16,6 +18,9 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   audioFiles: AudioFileStorage;
+  authenticator: Authenticator;
+  reminders: Reminders;
+  TimePicker: ComponentType<TimePickerProps>;
   /** Hooks, because expo-audio ties a recorder or a player to the lifetime of a component. */
   useRecorder(): Recorder;
   usePlayer(uri: string): Player;

@@ -1,1 +1,25 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Reminders',
+  introduction: 'A quiet nudge to say your day. It never shows anything from your diary.',
+  toggle: 'Remind me',
+  time: 'Time',
+  days: 'Days',
+  noDays: 'Choose at least one day, or no reminder will come.',
+  preview: 'How it looks',
+  deniedTitle: 'Notifications are off',
+  deniedMessage: 'Reminders can’t appear until you allow notifications in your phone’s settings.',
+  scheduleFailed: 'Your reminders couldn’t be updated. Sotto will try again when you next open it.',
+  summary: {
+    daysAndTime: '{{days}}, {{time}}',
+    everyDay: 'Every day',
+    dayRange: '{{start}}–{{end}}',
+    daySeparator: ', ',
+    noDays: 'No days chosen',
+    denied: 'Notifications off',
+  },
+  notification: {
+    channelName: 'Reminders',
+    title: 'How was your day?',
+    body: 'Say it out loud. One sentence is enough.',
+  },
+} as const;
