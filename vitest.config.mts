@@ -10,6 +10,15 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      {
+        test: {
+          name: 'relay',
+          include: ['{apps,dev}/relay/**/*.test.ts'],
+          globalSetup: 'apps/relay/test/global-setup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
       { test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
     ],
   },

@@ -22,7 +22,10 @@ const MAX_JSON_BODY_BYTES = 1024 * 1024;
 /** The time allowed for receiving a request: a ten-minute recording at about 70 kbit/s. */
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
-export interface RelayDependencies extends Omit<RelayContext, 'database'> {
+/** The time that a call has to send its reply after the provider's timeout. */
+const SHUTDOWN_GRACE_MS = 2000;
+
+interface RelayDependencies extends Omit<RelayContext, 'database'> {
   database: DatabaseSettings;
   trustedProxies: string[];
   log: LogSettings;
@@ -50,7 +53,7 @@ export function buildApp(dependencies: RelayDependencies): FastifyInstance {
   app.decorate('database', database);
   // `onClose` hooks run in reverse order, so the pool ends after everything that uses it.
   app.addHook('onClose', () => database.$client.end());
-  closeConnectionsOnShutdown(app);
+  closeConnectionsOnShutdown(app, limits.providerTimeoutMs + SHUTDOWN_GRACE_MS);
   scheduleMaintenance(app, database);
 
   app.setValidatorCompiler(validatorCompiler);

@@ -86,7 +86,7 @@ const googlePlaySchema = z
     serviceAccountPath: variables.GOOGLE_PLAY_SERVICE_ACCOUNT,
   }));
 
-export type ServerConfig = z.output<typeof serverSchema>;
+type ServerConfig = z.output<typeof serverSchema>;
 export type Limits = ServerConfig['limits'];
 export type ProviderConfig = z.output<typeof providerSchema>;
 

@@ -1,5 +1,9 @@
-import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 import { RelayError } from './relay-error';
 
@@ -42,7 +46,8 @@ export function createLoggingOptions(
   settings: LogSettings,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    logger: { ...settings, serializers: { err: serializeError } },
+    // @fastify/multipart traces `busboyOptions`, which holds the request's headers.
+    logger: { ...settings, serializers: { err: serializeError }, redact: ['busboyOptions'] },
     logController: new RouteLogController(),
   };
 }

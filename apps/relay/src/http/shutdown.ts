@@ -1,10 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 
-/** A keep-alive connection that is busy when `close` starts would delay it until its timeout. */
-export function closeConnectionsOnShutdown(app: FastifyInstance): void {
+/**
+ * Once `close` has started, ends each keep-alive connection with its reply, and drops those that
+ * are still open after `timeoutMs`. A closing server no longer times out a stalled request.
+ */
+export function closeConnectionsOnShutdown(app: FastifyInstance, timeoutMs: number): void {
   let isClosing = false;
   app.addHook('preClose', async () => {
     isClosing = true;
+    setTimeout(() => app.server.closeAllConnections(), timeoutMs).unref();
   });
   app.addHook('onSend', async (_request, reply) => {
     if (isClosing) reply.header('connection', 'close');

@@ -10,14 +10,14 @@ import { createUnauthorizedError } from './wallets';
 
 const MAX_FREE_REDELIVERY_COUNT = 3;
 
-export interface ChargeRequest {
+interface ChargeRequest {
   userId: string;
   idempotencyKey: string;
   operation: Operation;
   cost: number;
 }
 
-export interface ReservationRules {
+interface ReservationRules {
   trialCreditsPerDay: number;
   reservationTtlMs: number;
 }

@@ -10,7 +10,7 @@ import { RelayError } from '../http/relay-error';
 
 const TRIAL_MS = TRIAL_DAYS * 24 * 60 * 60 * 1000;
 
-export type WalletRow = typeof wallets.$inferSelect;
+type WalletRow = typeof wallets.$inferSelect;
 
 export function createUnauthorizedError(): RelayError {
   return new RelayError('unauthorized', 'The bearer token is missing or belongs to no wallet');
