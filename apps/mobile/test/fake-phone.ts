@@ -3,6 +3,7 @@ import axios from 'axios';
 import type { Services } from '@/services';
 import { FakeAudioFiles, FakeRecorder, useFakePlayer } from './fakes/audio';
 import { FakeAuthenticator } from './fakes/authenticator';
+import { FakeBackupDirectory, FakeFileExchange } from './fakes/files';
 import { FakeKeyValueStorage, FakeSecureStorage } from './fakes/key-value-storage';
 import { FakeRelay } from './fakes/relay';
 import { FakeReminders, FakeTimePicker } from './fakes/reminders';
@@ -22,6 +23,8 @@ export function createFakePhone(relay = new FakeRelay()) {
     keyValueStorage: new FakeKeyValueStorage(),
     secureStorage: new FakeSecureStorage(),
     audioFiles,
+    backupDirectory: new FakeBackupDirectory(),
+    fileExchange: new FakeFileExchange(audioFiles),
     authenticator: new FakeAuthenticator(),
     reminders: new FakeReminders(),
     TimePicker: FakeTimePicker,

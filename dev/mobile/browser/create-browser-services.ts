@@ -6,6 +6,8 @@ import { createPortableServices } from '@/device/create-portable-services';
 import type { Services } from '@/services';
 import { createBrowserAudioFiles } from './audio-files';
 import { browserAuthenticator } from './authenticator';
+import { createBrowserBackupDirectory } from './backup-directory';
+import { createBrowserFileExchange } from './file-exchange';
 import { installPreviewPatches } from './preview-patches';
 import { browserReminders } from './reminders';
 import { TimeInput } from './TimeInput';
@@ -25,6 +27,8 @@ export function createBrowserServices(relayUrl: string): Services {
     screenWake: { acquire: () => undefined, release: () => undefined },
     secureStorage: createAsyncStorage('sotto-keychain'),
     audioFiles: createBrowserAudioFiles(),
+    backupDirectory: createBrowserBackupDirectory(),
+    fileExchange: createBrowserFileExchange(),
     authenticator: browserAuthenticator,
     reminders: browserReminders,
     TimePicker: TimeInput,

@@ -3,7 +3,9 @@ import axios from 'axios';
 import type { Services } from '@/services';
 import { createAudioFileStorage } from './audio-files';
 import { authenticator } from './authenticator';
+import { createBackupDirectory } from './backup-directory';
 import { createPortableServices } from './create-portable-services';
+import { createFileExchange } from './file-exchange';
 import { createReminders } from './reminders';
 import { screenWake } from './screen-wake';
 import { secureStorage } from './secure-storage';
@@ -19,5 +21,7 @@ export function createDeviceServices(relayUrl: string): Services {
     reminders: createReminders(),
     TimePicker,
     audioFiles: createAudioFileStorage(),
+    backupDirectory: createBackupDirectory(),
+    fileExchange: createFileExchange(),
   };
 }

@@ -6,6 +6,7 @@ import { createQueryClient, persistWalletQuery, WALLET_QUERY_KEY } from '@/api/q
 import { createRelayClient, type RelayClient } from '@/api/relay-client';
 import { i18n, selectDefaultLanguage } from '@/i18n';
 import type { Services } from '@/services';
+import { trackBackupChanges } from '@/storage/backup-state';
 import { checkFormatVersion } from '@/storage/format-version';
 import { RecordStore } from '@/storage/record-store';
 import { ensureProfile, readPreferences } from '@/storage/settings';
@@ -34,6 +35,7 @@ function createInitialProfile({ system }: Services): Profile {
 
 export async function openRuntime(services: Services): Promise<Runtime> {
   const store = await RecordStore.open(services.keyValueStorage);
+  trackBackupChanges(store);
   await checkFormatVersion(store);
   await ensureProfile(store, createInitialProfile(services));
 

@@ -4,6 +4,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { AudioFileStorage, Player, Recorder } from './audio';
 import type { Authenticator } from './authenticator';
 import type { Reminders, TimePickerProps } from './reminders';
+import type { BackupDirectory, FileExchange } from './files';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { AppConfig, Network, ScreenWake, System } from './system';
 
@@ -18,6 +19,8 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   audioFiles: AudioFileStorage;
+  backupDirectory: BackupDirectory;
+  fileExchange: FileExchange;
   authenticator: Authenticator;
   reminders: Reminders;
   TimePicker: ComponentType<TimePickerProps>;

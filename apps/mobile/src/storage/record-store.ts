@@ -30,6 +30,7 @@ export class RecordStore {
 
   private readonly listeners = new Set<ChangeListener>();
   private readonly damagedJsonByKey = new Map<string, string>();
+  private readonly keyPrefixesByMarkerKey = new Map<string, readonly string[]>();
   private lastWrite: Promise<unknown> = Promise.resolve();
 
   private constructor(
@@ -43,6 +44,11 @@ export class RecordStore {
 
   hasKey(key: string): boolean {
     return this.index.has(key);
+  }
+
+  /** Whether a read has found the record under `key` to be damaged. */
+  isDamaged(key: string): boolean {
+    return this.damagedJsonByKey.has(key) && this.hasKey(key);
   }
 
   /** Lists the keys with one prefix, or with any prefix from the first to the last, in order. */
@@ -78,6 +84,15 @@ export class RecordStore {
     return this.enqueueWrite(() => this.commit(valuesByKey));
   }
 
+  /** Like `write`, but leaves every existing key as it is. Returns the keys that it wrote. */
+  insertMissing(valuesByKey: Record<string, unknown>): Promise<string[]> {
+    return this.enqueueWrite(async () => {
+      const newRecords = Object.entries(valuesByKey).filter(([key]) => !this.hasKey(key));
+      if (newRecords.length > 0) await this.commit(Object.fromEntries(newRecords));
+      return newRecords.map(([key]) => key);
+    });
+  }
+
   /** Reads, changes and writes a record with no write in between. A null result writes nothing. */
   update<Value>(
     key: string,
@@ -93,11 +108,17 @@ export class RecordStore {
   remove(keys: readonly string[]): Promise<void> {
     return this.enqueueWrite(async () => {
       for (const batch of splitIntoBatches(keys)) {
+        await this.removeMarkers(batch);
         await this.storage.removeMany(batch);
         batch.forEach((key) => this.index.delete(key));
         this.listeners.forEach((listener) => listener(batch));
       }
     });
+  }
+
+  /** Has `markerKey` removed before any record with one of `keyPrefixes` is written or removed. */
+  removeKeyBeforeChanges(markerKey: string, keyPrefixes: readonly string[]): void {
+    this.keyPrefixesByMarkerKey.set(markerKey, keyPrefixes);
   }
 
   /** Returns a function that unsubscribes. */
@@ -112,13 +133,23 @@ export class RecordStore {
     await this.lastWrite;
   }
 
-  private enqueueWrite(runWrite: () => Promise<void>): Promise<void> {
+  private enqueueWrite<Result>(runWrite: () => Promise<Result>): Promise<Result> {
     const write = this.lastWrite.then(() => {
       if (this.isClosed) throw new Error('Cannot write to a closed RecordStore');
       return runWrite();
     });
     this.lastWrite = Promise.allSettled([write]);
     return write;
+  }
+
+  private async removeMarkers(changingKeys: readonly string[]): Promise<void> {
+    for (const [markerKey, keyPrefixes] of this.keyPrefixesByMarkerKey) {
+      if (!this.hasKey(markerKey)) continue;
+      if (changingKeys.some((key) => keyPrefixes.some((prefix) => key.startsWith(prefix)))) {
+        await this.storage.removeMany([markerKey]);
+        this.index.delete(markerKey);
+      }
+    }
   }
 
   private async commit(valuesByKey: Record<string, unknown>): Promise<void> {
@@ -129,9 +160,10 @@ export class RecordStore {
       const damagedJson = this.damagedJsonByKey.get(key);
       if (damagedJson !== undefined) jsonByKey[`damaged:${key}`] = damagedJson;
     }
+    const keys = Object.keys(jsonByKey);
+    await this.removeMarkers(keys);
     await this.storage.setMany(jsonByKey);
 
-    const keys = Object.keys(jsonByKey);
     for (const key of keys) {
       this.index.add(key);
       this.damagedJsonByKey.delete(key);
