@@ -1,0 +1,1 @@
+export { OnThisDayCard } from './on-this-day/OnThisDayCard';
