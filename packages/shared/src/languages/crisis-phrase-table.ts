@@ -1,9 +1,9 @@
 /** Up to three words of any kind, or three characters of Japanese, within one clause. */
-export const GAP = '[{word}] [{word}] [{word}]';
+export const GAP = '[{word} [{word} [{word}]]]';
 
 /** How one language speaks of suicide and self-harm, in the notation of `phrase-graph.ts`. */
 export interface CrisisPhraseTable {
-  /** Adverbs that may stand between the words of any phrase, as in "I want to just die". */
+  /** Tokens, separated by spaces, that may stand inside any phrase: "I want to just die". */
   fillers: string;
   /** Suicide, the wish to die, self-harm, and their means. */
   explicitPhrases: string[];

@@ -10,7 +10,7 @@ export type Holiday =
   | 'newYearsEve';
 
 /** The kinds of phrase. `calendar/date-phrases/grammar.ts` gives each one its meaning. */
-export type DatePhraseKind =
+type DatePhraseKind =
   | 'compoundNumber'
   | 'compoundOrdinal'
   | 'plainDate'

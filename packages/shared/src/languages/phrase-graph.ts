@@ -17,7 +17,7 @@ const NOTATION_PATTERN = new RegExp(`\\{\\w+\\}|[a-zß]+\\*|${TOKEN_PATTERN.sour
 export const FILLER_SYMBOL = '{filler}';
 /** Takes no token, and matches where a clause ends. */
 export const END_SYMBOL = '{end}';
-const MAX_CONSECUTIVE_FILLERS = 3;
+const MAX_CONSECUTIVE_FILLERS = 4;
 
 export interface PhraseGraph<Label> {
   edges?: Map<string, PhraseGraph<Label>[]>;
@@ -32,11 +32,14 @@ export interface Terminal<Value> {
   value?: Value;
 }
 
-export interface PhraseMatch<Label, Value> {
-  label: Label;
+export interface TokenSpan {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
+}
+
+interface PhraseMatch<Label, Value> extends TokenSpan {
+  label: Label;
   /** The values of the matched terminals, in text order. */
   values: Value[];
 }
@@ -119,5 +122,5 @@ export function matchPhrases<Label, Value>(
 
 /** Accepts undefined, the token past the end of the text. */
 export function isClauseEnd(token: string | undefined): boolean {
-  return token === undefined || '.,;:?!。、'.includes(token);
+  return token === undefined || '.,;:?!。、」)'.includes(token);
 }

@@ -1,4 +1,4 @@
-import { shiftDayKey, type DayRange } from '../day-key';
+import { shiftDayKey, type DayKey, type DayRange } from '../day-key';
 import { getMonthRange, getWeekRange } from '../periods';
 import {
   countRangeDays,
@@ -14,6 +14,7 @@ import type { RuleInput } from './rule';
 
 /** Returns the dates and bare units of a phrase from the outermost in, whatever the word order. */
 function listOutermostFirst({ dates, units, weekStartsOn }: RuleInput): DateExpression[] {
+  // Reciprocals make two infinite cycles equal, where their difference would be NaN.
   return [
     ...dates.map((date) => date.calendarPeriod ?? date),
     ...units.map((unit) => createUnitDate(unit, weekStartsOn)),
@@ -37,13 +38,13 @@ export function evaluateIntersection(input: RuleInput): DateExpression {
   );
 }
 
-/** "The first Friday of July". `occurrenceIndex` -1 is the last. */
+/** "The first Friday of July", or of the month if none is named. `occurrenceIndex` -1 is the last. */
 export function evaluateOccurrence(
   input: RuleInput,
   occurrenceIndex: number,
 ): DateExpression | null {
-  const [outer, inner] = listOutermostFirst(input);
-  if (!outer || !inner || inner.cycleDayCount > UNIT_DAY_COUNTS.month) return null;
+  const [inner, outer = createUnitDate('month')] = listOutermostFirst(input).reverse();
+  if (!inner || inner.cycleDayCount > UNIT_DAY_COUNTS.month) return null;
 
   return deriveDate(outer, (outerRange) => {
     const occurrences = listOccurrences(inner, outerRange);
@@ -64,7 +65,7 @@ export function evaluateOccurrence(
 /** Returns the days between two fractions of `range`. A year is cut between months. */
 function sliceRange(range: DayRange, startFraction: number, endFraction: number): DayRange {
   const dayCount = countRangeDays(range);
-  function getBoundary(fraction: number): string {
+  function getBoundary(fraction: number): DayKey {
     if (dayCount < 365) return shiftDayKey(range.startDayKey, Math.floor(dayCount * fraction));
     const midMonthOffset = Math.floor(dayCount * fraction) + 15;
     return getMonthRange(shiftDayKey(range.startDayKey, midMonthOffset)).startDayKey;

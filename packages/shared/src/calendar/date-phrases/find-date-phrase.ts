@@ -1,5 +1,5 @@
 import type { LanguageCode } from '../../languages/language-code';
-import { isClauseEnd, TOKEN_PATTERN } from '../../languages/phrase-graph';
+import { isClauseEnd, TOKEN_PATTERN, type TokenSpan } from '../../languages/phrase-graph';
 import { foldText } from '../../text/fold-text';
 import type { DayKey, DayRange, Weekday } from '../day-key';
 import type { DateExpression } from './date-expression';
@@ -20,12 +20,6 @@ export interface DatePhrase {
   textWithoutPhrase: string;
   /** True for "last week" and "last month". `range` is still the calendar period. */
   isPreviousPeriod: boolean;
-}
-
-interface TokenSpan {
-  startIndex: number;
-  /** Exclusive. */
-  endIndex: number;
 }
 
 interface Candidate extends TokenSpan {

@@ -26,8 +26,8 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
 
 const SHARED_CALENDAR_DATES = [
-  '{day} {month} [{year}]',
-  '{month} {digitDay} [{year}]',
+  '[{weekday}] {day} {month} [{year}]',
+  '[{weekday}] {month} {digitDay} [{year}]',
   '{month} {year}',
   '{year} {month} [{digitDay}]',
   '{year} {monthNumber} {digitDay}',
@@ -113,7 +113,6 @@ export function createGrammar(table: DatePhraseTable): Rule[][] {
     ],
     [
       createDateRule(['{weekday}'], evaluateBareWeekday),
-      createDateRule(phrases.previousOccurrence, evaluatePreviousOccurrence),
       createDateRule(phrases.decade, evaluateDecade),
       createDateRule(
         ['{month}|{year}|{season}|{weekend}|{holiday}', ...phrases.plainDate],
@@ -125,13 +124,14 @@ export function createGrammar(table: DatePhraseTable): Rule[][] {
       createDateRule(phrases.recentUnits, evaluateRecentUnits),
       createDateRule(phrases.recentFewUnits, evaluateRecentFewUnits),
     ],
+    [createDateRule(phrases.previousOccurrence, evaluatePreviousOccurrence)],
     [createDateRule(['{date} {date}'], evaluateIntersection)],
     [
       createDateRule(phrases.firstHalf, (input) => evaluatePart(input, 0, 0.5)),
       createDateRule(phrases.middle, (input) => evaluatePart(input, 0.25, 0.75)),
       createDateRule(phrases.secondHalf, (input) => evaluatePart(input, 0.5, 1)),
       createDateRule(phrases.nthOccurrence, (input) =>
-        evaluateOccurrence(input, sumCounts(input) - 1),
+        evaluateOccurrence(input, (input.counts[0] ?? 1) - 1),
       ),
       createDateRule(phrases.lastOccurrence, (input) => evaluateOccurrence(input, -1)),
       createDateRule(phrases.weekOf, evaluateWeekOf),

@@ -1,5 +1,5 @@
 import type { DateUnit } from '../../languages/date-phrase-table';
-import { shiftDayKey } from '../day-key';
+import { shiftDayKey, type DayKey } from '../day-key';
 import {
   countRangeDays,
   createFixedDate,
@@ -45,7 +45,7 @@ export function createPastPeriod({ count, unit }: Span, context: DateContext): D
 export function evaluatePreviousOccurrence(input: RuleInput): DateExpression | null {
   const [date] = input.dates;
   const latest = date?.resolve(input.referenceDayKey);
-  if (!date || !latest) return null;
+  if (!date || !latest || date.cycleDayCount === Infinity) return null;
 
   const isOver = latest.endDayKey < input.referenceDayKey;
   const range = isOver ? latest : date.resolve(shiftDayKey(latest.startDayKey, -1));
@@ -105,7 +105,7 @@ export function evaluateOffset(input: RuleInput, direction: -1 | 1): DateExpress
     const [nearEdge, farEdge] =
       direction < 0 ? [range.startDayKey, range.endDayKey] : [range.endDayKey, range.startDayKey];
     const dayCount = countRangeDays(range);
-    let edges: [string, string];
+    let edges: [DayKey, DayKey];
     if (span) {
       const innerEdge = shiftByUnits(nearEdge, direction * (span.count - 1), span.unit);
       const outerEdge = shiftByUnits(nearEdge, direction * span.count, span.unit);

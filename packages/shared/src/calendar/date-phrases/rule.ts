@@ -14,7 +14,7 @@ export interface Rule {
   /** The name by which the phrases of later passes refer to a match, such as `{month}`. */
   symbol: string;
   phrases: string[];
-  /** Returns null when the words name nothing, as in "the sixth Monday of May". */
+  /** Returns null when the words name nothing, as in "32 May". Absent for a bare marker. */
   evaluate?: (input: RuleInput) => SymbolValue | null;
 }
 

@@ -62,7 +62,7 @@ export const DE_DATE_PHRASES: DatePhraseTable = {
     calendarDate: [
       '{weekday} {ordinalDay}',
       '{digitDay} . {monthNumber} .',
-      '(am|vom|den) {ordinalDay} {ordinalMonth} [{year}]',
+      '(am|vom|den|{weekday}) {ordinalDay} {ordinalMonth} [{year}]',
       'am {digitDay} . {monthNumber}',
     ],
     decade: ['({year}|{shortYear}) (er|ern) [jahre|jahren]'],

@@ -14,8 +14,9 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
   tens: 'twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety',
   ordinals: `first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh,
     twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth,
-    twentieth, twenty first, twenty second, twenty third, twenty fourth, twenty fifth,
-    twenty sixth, twenty seventh, twenty eighth, twenty ninth, thirtieth, thirty first`,
+    twentieth, twenty [-] first, twenty [-] second, twenty [-] third, twenty [-] fourth,
+    twenty [-] fifth, twenty [-] sixth, twenty [-] seventh, twenty [-] eighth, twenty [-] ninth,
+    thirtieth, thirty [-] first`,
   months: `january|jan, february|feb, march|mar, april|apr, may, june|jun, july|jul, august|aug,
     september|sep|sept, october|oct, november|nov, december|dec`,
   weekdays: `sunday|sun, monday|mon, tuesday|tue|tues, wednesday|wed|weds, thursday|thu|thur|thurs,
@@ -40,7 +41,10 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
     month: '(this|current|earlier in the) month, (last|previous) month, month before last',
     year: '(this|current|earlier in the) year|year to date, (last|previous) year, year before last',
   },
-  yearsFromBase: { 1900: 'nineteen {number}', 2000: '(two thousand [and]|twenty) {number}' },
+  yearsFromBase: {
+    1900: 'nineteen [hundred [and]] {number}',
+    2000: 'two thousand [[and] {number}]|twenty {number}',
+  },
   phrases: {
     compoundNumber: ['{tens} {number}'],
     compoundOrdinal: ['{digits} (st|nd|rd|th)'],
@@ -51,9 +55,10 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
       `this ${NAMED}`,
       'year {year}',
       `(on|for|was|about) the {ordinalDay} ${NO_NOUN}`,
+      '(on|for) the {digitDay} {end}',
     ],
     calendarDate: [
-      '{month} {ordinalDay} [{year}]',
+      '[{weekday}] {month} {ordinalDay} [{year}]',
       '{weekday} {ordinalDay}',
       '{weekday} {digitDay} {end}',
       '{monthNumber} (/|-|.) {digitDay} (/|-|.) ({year}|{shortYear})',
@@ -61,7 +66,7 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
       'on {monthNumber} (-|.) {digitDay} {end}',
       '{ordinalDay} of {date}',
     ],
-    decade: ['the ({year}|{shortYear}) s'],
+    decade: ['[in] the ({year}|{shortYear}) s'],
     previousOccurrence: [`(last|[this] past|previous) ${NAMED}`],
     unitsAgo: [
       `${COUNT} {unit} [[and] {number} {unit}] [[and] {number} {unit}] (ago|back)`,
@@ -77,7 +82,10 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
     firstHalf: [`(early [in]|(start|beginning|first half) of) ${PERIOD}`],
     middle: [`(mid|middle of) ${PERIOD}`],
     secondHalf: [`(late [in]|(end|second half) of) ${PERIOD}`],
-    nthOccurrence: ['{ordinal} ({weekday}|{weekend}|{unit}) (of|in) {date}'],
+    nthOccurrence: [
+      '{ordinal} ({weekday}|{weekend}|{unit}) (of|in) {date}',
+      'the {ordinal} {weekday}',
+    ],
     lastOccurrence: [
       '[(in|over|during|for) the] (last|final) ({weekday}|{weekend}|{unit}) (of|in) {date}',
     ],
@@ -95,7 +103,7 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
     since: [
       'since {date}',
       `since the {ordinalDay} ${NO_NOUN}`,
-      `(from|between) {date} (${TO}|and) (now|date|present|tomorrow)`,
+      `(from|between) {date} (${TO}|and) (now|[current] date|present|tomorrow)`,
       'from {date} (onward|onwards)',
     ],
   },

@@ -47,7 +47,7 @@ export const JA_DATE_PHRASES: DatePhraseTable = {
       '{day}日',
     ],
     calendarDate: [
-      `[${YEAR}]{month}{day}日`,
+      `[${YEAR}]{month}{day}日[{weekday}]`,
       `${YEAR}{month}`,
       '{day}日{weekday}',
       '{monthNumber}(/|-|.){digitDay}(/|-|.){year}',
@@ -65,6 +65,7 @@ export const JA_DATE_PHRASES: DatePhraseTable = {
     middle: ['{date}(中旬|半ば|中頃|中ごろ)'],
     secondHalf: [`${PERIOD}(末|終わり|下旬|後半|下半期)`],
     nthOccurrence: [
+      '{ordinal}{weekday}',
       '{date}{ordinal}({weekday}|{weekend}|{unit})',
       '{date}{number}({unit}目|番目{weekday})',
     ],
@@ -81,9 +82,9 @@ export const JA_DATE_PHRASES: DatePhraseTable = {
     '(青|思|千|晩){season}(に|は|の|って|頃|中)',
     '(毎週|来週|毎年|来年|来月|毎月|次|今度)({weekday}|{month}|{day}日|{weekend}[は|に|の])',
     '一日|1日(に何|中|の|を|あたり|{number})',
-    '{number}日(間|目|連続|坊主|分|以上|おき|ごと|後|で|も|続)',
+    '{number}日(間|月|目|連続|坊主|分|以上|おき|ごと|後|で|も|続)',
     '{year}(円|歩|字|文字|メートル|m|キロ|人|ドル|回|号|kcal)',
-    '{unit}の(終わり|初め|始め)|週末',
+    '(日|月|年)の終わり|週末',
     '(仕事|旅行|出張|取引|連絡|行き|バイト)先(日|月|年|週)',
   ],
 };
