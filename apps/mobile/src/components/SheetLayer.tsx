@@ -25,7 +25,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
 export function SheetLayer({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
-      <View style={styles.content} aria-hidden={use(OpenSheetCountContext) > 0}>
+      <View collapsable={false} style={styles.content} aria-hidden={use(OpenSheetCountContext) > 0}>
         {children}
       </View>
       <PortalHost name={SHEET_HOST_NAME} />

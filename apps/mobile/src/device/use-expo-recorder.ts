@@ -1,6 +1,7 @@
 import {
   AudioQuality,
   IOSOutputFormat,
+  getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   useAudioRecorder,
@@ -29,7 +30,10 @@ export function useExpoRecorder(): Recorder {
 
   return useMemo(
     () => ({
-      requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+      // On Android even a request that needs no dialog can pause the app, which sets off the app lock.
+      requestPermission: async () =>
+        (await getRecordingPermissionsAsync()).granted ||
+        (await requestRecordingPermissionsAsync()).granted,
       async start() {
         // iOS rejects `allowsRecording` without `playsInSilentMode`.
         await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });

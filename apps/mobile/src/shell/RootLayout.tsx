@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetLayer, SheetProvider, ToastLayer } from '@/components';
+import { AppLock } from '@/features/app-lock';
 import { CreditsProvider } from '@/features/credits';
 import { useColors } from '@/theme';
 import { RootNavigator } from './RootNavigator';
@@ -16,13 +17,15 @@ export function RootLayout(): ReactElement {
       <KeyboardProvider>
         <StatusBar style="auto" />
         <RuntimeProvider>
-          <SheetProvider>
-            <CreditsProvider>
-              <SheetLayer>
-                <RootNavigator />
-              </SheetLayer>
-            </CreditsProvider>
-          </SheetProvider>
+          <AppLock>
+            <SheetProvider>
+              <CreditsProvider>
+                <SheetLayer>
+                  <RootNavigator />
+                </SheetLayer>
+              </CreditsProvider>
+            </SheetProvider>
+          </AppLock>
         </RuntimeProvider>
         <ToastLayer />
       </KeyboardProvider>

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
+import { useReminderDelivery } from '@/features/reminders';
 import { i18n } from '@/i18n';
 import { useProfile } from '@/runtime';
 import { useStackOptions } from './StackLayout';
@@ -8,6 +9,7 @@ import { useStackOptions } from './StackLayout';
 /** Routes outside the two guarded groups, such as crisis help, are open before onboarding too. */
 export function RootNavigator(): ReactElement {
   const { onboarded, lang } = useProfile();
+  useReminderDelivery();
 
   useEffect(() => {
     void i18n.changeLanguage(lang);

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components';
+export { SettingsScreen as default } from '@/features/settings';

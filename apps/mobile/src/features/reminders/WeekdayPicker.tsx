@@ -1,0 +1,64 @@
+import type { Weekday } from '@sotto/shared';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, Touchable } from '@/components';
+import { useDateFormat } from '@/i18n';
+import { useServices } from '@/services';
+import { COMPACT_FONT_SCALE, RADII, SIZES, SPACING, useColors } from '@/theme';
+import { listWeekdays, toggleWeekday } from './weekdays';
+
+interface WeekdayPickerProps {
+  weekdays: Weekday[];
+  onChange: (weekdays: Weekday[]) => void;
+}
+
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
+  const colors = useColors();
+  const { system } = useServices();
+  const { formatWeekday } = useDateFormat();
+
+  return (
+    <View style={styles.row}>
+      {listWeekdays(system.getLocale().weekStartsOn).map((weekday) => {
+        const isSelected = weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            label={formatWeekday(weekday, 'weekday')}
+            role="checkbox"
+            aria-checked={isSelected}
+            hitSlop={SPACING.xs}
+            onPress={() => onChange(toggleWeekday(weekdays, weekday))}
+            style={[
+              styles.day,
+              isSelected
+                ? { backgroundColor: colors.text, borderColor: colors.text }
+                : { backgroundColor: colors.surface, borderColor: colors.border },
+            ]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'background' : 'textMuted'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {formatWeekday(weekday, 'weekdayNarrow')}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  day: {
+    flex: 1,
+    minHeight: SIZES.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+});

@@ -1,0 +1,3 @@
+export { AiConsentScreen } from './AiConsentScreen';
+export { PrivacyScreen } from './PrivacyScreen';
+export { SettingsScreen } from './SettingsScreen';
