@@ -8,6 +8,7 @@ interface OptionCardProps {
   label: string;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -16,6 +17,7 @@ interface OptionCardProps {
 /** A card that can be selected. The ring is a shadow, so that selecting moves nothing. */
 export function OptionCard({
   isSelected,
+  isDisabled = false,
   style,
   ...touchableProps
 }: OptionCardProps): ReactElement {
@@ -23,6 +25,7 @@ export function OptionCard({
   return (
     <Touchable
       aria-checked={isSelected}
+      disabled={isDisabled}
       style={[
         styles.card,
         isSelected
@@ -32,6 +35,7 @@ export function OptionCard({
               boxShadow: `inset 0 0 0 1px ${colors.text}`,
             }
           : { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: CARD_SHADOW },
+        isDisabled && styles.disabled,
         style,
       ]}
       {...touchableProps}
@@ -41,4 +45,5 @@ export function OptionCard({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, borderWidth: 1, borderRadius: RADII.card },
+  disabled: { opacity: 0.4 },
 });
