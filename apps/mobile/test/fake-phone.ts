@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 import { FakeAudioFiles, FakeRecorder, useFakePlayer } from './fakes/audio';
 import { FakeAuthenticator } from './fakes/authenticator';
 import { FakeBackupDirectory, FakeFileExchange } from './fakes/files';
+import { FakeBilling } from './fakes/billing';
 import { FakeKeyValueStorage, FakeSecureStorage } from './fakes/key-value-storage';
 import { FakeRelay } from './fakes/relay';
 import { FakeReminders, FakeTimePicker } from './fakes/reminders';
@@ -23,6 +24,7 @@ export function createFakePhone(relay = new FakeRelay()) {
     keyValueStorage: new FakeKeyValueStorage(),
     secureStorage: new FakeSecureStorage(),
     audioFiles,
+    billing: new FakeBilling(),
     backupDirectory: new FakeBackupDirectory(),
     fileExchange: new FakeFileExchange(audioFiles),
     authenticator: new FakeAuthenticator(),

@@ -4,7 +4,7 @@ const NEVER_SETTLES = new Promise<never>(() => undefined);
 
 /** The calls that change something outside the app. A kill can fall between any two of them. */
 const EFFECT_METHODS =
-  /^(set|remove|delete|adopt|write|replace|rename|finish|request$|cancel|schedule)/;
+  /^(set|remove|delete|adopt|write|replace|rename|purchase|finish|request$|cancel|schedule)/;
 
 /** Ends a process as the system does: from the kill on, no service call takes effect or returns. */
 export class KillSwitch {

@@ -11,6 +11,7 @@ import {
   setWallet,
   type ProviderScenario,
 } from './dev-actions';
+import { StoreControls } from './StoreControls';
 
 const WALLET_PRESETS = [
   { label: 'Two trial days left', trialDaysLeft: 2, credits: 0 },
@@ -58,6 +59,7 @@ export function DevPanel({ services, onRelaunch }: DevPanelProps): ReactElement 
           />
         ))}
       </View>
+      <StoreControls runAction={runAction} />
       <GroupTitle title="Stand-in AI provider" />
       <ChipGroup>
         {PROVIDER_SCENARIOS.map((scenario) => (

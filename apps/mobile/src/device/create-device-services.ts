@@ -4,6 +4,7 @@ import type { Services } from '@/services';
 import { createAudioFileStorage } from './audio-files';
 import { authenticator } from './authenticator';
 import { createBackupDirectory } from './backup-directory';
+import { billing } from './billing';
 import { createPortableServices } from './create-portable-services';
 import { createFileExchange } from './file-exchange';
 import { createReminders } from './reminders';
@@ -17,6 +18,7 @@ export function createDeviceServices(relayUrl: string): Services {
     http: axios.create({ baseURL: relayUrl }),
     screenWake,
     secureStorage,
+    billing,
     authenticator,
     reminders: createReminders(),
     TimePicker,

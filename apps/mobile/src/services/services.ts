@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { AudioFileStorage, Player, Recorder } from './audio';
+import type { Billing } from './billing';
 import type { Authenticator } from './authenticator';
 import type { Reminders, TimePickerProps } from './reminders';
 import type { BackupDirectory, FileExchange } from './files';
@@ -19,6 +20,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   audioFiles: AudioFileStorage;
+  billing: Billing;
   backupDirectory: BackupDirectory;
   fileExchange: FileExchange;
   authenticator: Authenticator;

@@ -16,3 +16,9 @@ export const CREDIT_PACKS: readonly CreditPack[] = [
 export function findPackByProductId(productId: string): CreditPack | undefined {
   return CREDIT_PACKS.find((pack) => pack.productId === productId);
 }
+
+export function getPack(packId: PackId): CreditPack {
+  const pack = CREDIT_PACKS.find(({ id }) => id === packId);
+  if (!pack) throw new Error(`packId must name a credit pack, received "${packId}"`);
+  return pack;
+}
