@@ -103,13 +103,14 @@ export const credits = {
     sheetTitle: 'Move credits here',
     fieldLabel: 'The other phone’s recovery code',
     submit: 'Move credits',
-    transferredTitle_one: 'You have {{count}} credit here',
-    transferredTitle_other: 'You have {{count}} credits here',
-    transferredMessage: 'Any credits that belonged to that code are now on this phone.',
+    transferred_one:
+      'Any credits that belonged to that code are now on this phone. You have {{count}} credit.',
+    transferred_other:
+      'Any credits that belonged to that code are now on this phone. You have {{count}} credits.',
     errors: {
       malformed: 'A code has 32 characters: digits and the letters A to F.',
       ownCode: 'That is this phone’s own code. Enter the one from your other phone.',
-      rateLimited: 'That was a lot of tries. Nothing was moved. Try again in an hour.',
+      rateLimited: 'That was a lot of tries. No credits are lost. Try again in an hour.',
       unconfirmed:
         'Sotto couldn’t confirm the move. No credits are lost, and it’s safe to try again.',
     },

@@ -1,0 +1,1 @@
+export { BuyCreditsScreen as default } from '@/features/credits';
