@@ -40,6 +40,11 @@ export function findEarliestEntryDayKey(store: RecordStore): DayKey | null {
   return firstKey ? extractDayKey(firstKey, ENTRY_PREFIX) : null;
 }
 
+export function findLatestEntryDayKey(store: RecordStore): DayKey | null {
+  const lastKey = store.listKeys(ENTRY_PREFIX).at(-1);
+  return lastKey ? extractDayKey(lastKey, ENTRY_PREFIX) : null;
+}
+
 export function readEntry(store: RecordStore, reference: EntryReference): Promise<Entry | null> {
   return store.read(getEntryKey(reference), entrySchema);
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components';
+export { AskScreen as default } from '@/features/ask';

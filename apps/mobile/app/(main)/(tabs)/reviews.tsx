@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components';
+export { ReviewsScreen as default } from '@/features/reviews';

@@ -1,1 +1,36 @@
-export const ask = {} as const;
+export const ask = {
+  overline: 'From your own entries',
+  title: 'Ask',
+  questionLabel: 'Your question',
+  placeholder: 'Ask about your days…',
+  send: 'Send',
+  cost_one: 'Each answer costs {{count}} credit.',
+  cost_other: 'Each answer costs {{count}} credits.',
+  emptyTitle: 'Your diary remembers',
+  emptyMessage: 'Ask about a person, a place or a time. Each answer shows the days it came from.',
+  noEntriesTitle: 'It starts with an entry',
+  noEntriesMessage: 'Answers come from your own words. Say something about today, then ask.',
+  goToDiary: 'Go to today',
+  suggestions: {
+    topic: 'What have I said about {{topic}}?',
+    lastWeek: 'What stood out last week?',
+    lastMonth: 'What was on my mind last month?',
+    thisWeek: 'How has this week been?',
+    today: 'What mattered to me today?',
+    month: 'What happened in {{month}}?',
+  },
+  waiting: 'Looking through your days…',
+  unanswered: 'This hasn’t been answered yet. Trying again won’t charge you twice.',
+  noMatch: 'I found nothing about that in your entries.',
+  noMatchDetail: 'Nothing was sent or charged. Other words or a date may find it.',
+  lookAcrossRecent: 'Look across recent days',
+  noRecentEntries: 'There are no entries to look through yet.',
+  openDay: 'Open {{date}}',
+  clear: {
+    action: 'Clear conversation',
+    title: 'Clear this conversation?',
+    message:
+      'Your questions and their answers are deleted for good. Your entries stay as they are.',
+    confirm: 'Clear',
+  },
+} as const;

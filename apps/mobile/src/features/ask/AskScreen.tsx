@@ -1,0 +1,82 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Banner, LIST_CONTENT_STYLE, PageTitle, QueryFallback, Screen } from '@/components';
+import { CrisisNotice } from '@/features/safety';
+import { useIsOnline, useRecordMutation, useRecordQuery } from '@/runtime';
+import { ASK_MESSAGE_PREFIX, clearAskMessages, readAskMessages } from '@/storage/ask-messages';
+import { EmptyThread } from './EmptyThread';
+import { groupExchanges } from './exchanges';
+import { QuestionBox } from './QuestionBox';
+import { Thread } from './Thread';
+import { ThreadMenu } from './ThreadMenu';
+import { useAnswering } from './use-answering';
+import { useQuestionSubmission } from './use-question-submission';
+
+export function AskScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const thread = useRecordQuery({
+    queryKey: ['askThread'],
+    keyPrefixes: [ASK_MESSAGE_PREFIX],
+    read: async (store) => groupExchanges(await readAskMessages(store)),
+  });
+  const clearThread = useRecordMutation(clearAskMessages);
+  const answering = useAnswering();
+  const { submitQuestion, unsavedQuestion } = useQuestionSubmission((question) =>
+    answering.requestAnswer({ question, scope: 'matching' }),
+  );
+  const exchanges = thread.isError ? undefined : thread.data;
+  const notice = unsavedQuestion?.isCrisis ? <CrisisNotice /> : null;
+
+  function handleSubmit(text: string, clearText: () => void): void {
+    // On a small phone the keyboard would cover the answer, or the crisis notice.
+    Keyboard.dismiss();
+    submitQuestion(text, clearText);
+  }
+
+  function handleClear(): void {
+    clearThread.mutate(undefined, { onSuccess: answering.reset });
+  }
+
+  return (
+    <Screen
+      isTab
+      header={
+        <PageTitle
+          overline={t('ask.overline')}
+          title={t('ask.title')}
+          trailing={exchanges && exchanges.length > 0 && <ThreadMenu onClear={handleClear} />}
+        />
+      }
+      footer={
+        <>
+          {!isOnline && (
+            <Banner
+              icon={CloudOff}
+              message={t('errors.call.offline')}
+              tone={unsavedQuestion ? 'danger' : 'muted'}
+            />
+          )}
+          <QuestionBox isWaiting={answering.isPending || !exchanges} onSubmit={handleSubmit} />
+        </>
+      }
+    >
+      {!exchanges && (
+        <View style={[LIST_CONTENT_STYLE, styles.fallback]}>
+          <QueryFallback query={thread} />
+        </View>
+      )}
+      {exchanges?.length === 0 && (
+        <EmptyThread notice={notice} onSuggestionPress={submitQuestion} />
+      )}
+      {exchanges && exchanges.length > 0 && (
+        <Thread exchanges={exchanges} answering={answering} notice={notice} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fallback: { flex: 1 } });

@@ -1,0 +1,60 @@
+import { getLastFullPeriod, type Review, type ReviewPeriod } from '@sotto/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, GroupTitle, Message, QueryFallback } from '@/components';
+import { useCurrentDayKey } from '@/runtime';
+import { useServices } from '@/services';
+import { SPACING } from '@/theme';
+import { usePeriodActivity } from './period-activity';
+import { ReadyPeriodCard } from './ReadyPeriodCard';
+import { UnreadyPeriodCard } from './UnreadyPeriodCard';
+
+/** The top of the list: the last full week and month, until each has its review. */
+export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement {
+  const { t } = useTranslation();
+  const currentDayKey = useCurrentDayKey();
+  const { weekStartsOn } = useServices().system.getLocale();
+  const week = getLastFullPeriod('week', currentDayKey, weekStartsOn);
+  const month = getLastFullPeriod('month', currentDayKey, weekStartsOn);
+  const weekActivity = usePeriodActivity(week);
+  const monthActivity = usePeriodActivity(month);
+
+  if (!weekActivity.data) return <QueryFallback query={weekActivity} />;
+  if (!monthActivity.data) return <QueryFallback query={monthActivity} />;
+
+  const hasReview = ({ kind, endDayKey }: ReviewPeriod): boolean =>
+    reviews.some((review) => review.kind === kind && review.periodEnd === endDayKey);
+  const cards = [
+    { period: week, activity: weekActivity.data },
+    { period: month, activity: monthActivity.data },
+  ].filter(({ period }) => !hasReview(period));
+  const readyCards = cards.filter(({ activity }) => activity.isReady);
+  const unreadyCards = cards.filter(({ activity }) => !activity.isReady);
+
+  return (
+    <View style={styles.cards}>
+      {reviews.length === 0 && readyCards.length === 0 && (
+        <View style={styles.invitation}>
+          <Message title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')}>
+            <Button label={t('reviews.goToDiary')} onPress={() => router.navigate('/')} />
+          </Message>
+        </View>
+      )}
+      {readyCards.map((card) => (
+        <ReadyPeriodCard key={card.period.kind + card.period.endDayKey} {...card} />
+      ))}
+      {unreadyCards.map((card) => (
+        <UnreadyPeriodCard key={card.period.kind} {...card} />
+      ))}
+      {reviews.length > 0 && cards.length > 0 && <GroupTitle title={t('reviews.listTitle')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.md, paddingBottom: SPACING.md },
+  invitation: { paddingVertical: SPACING.md },
+});

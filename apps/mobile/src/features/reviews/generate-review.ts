@@ -1,0 +1,51 @@
+import {
+  buildReviewRequest,
+  createReview,
+  formatTimestamp,
+  getReviewContextRange,
+  type ReviewPeriod,
+} from '@sotto/shared';
+
+import type { Runtime } from '@/runtime';
+import { readEntries } from '@/storage/entries';
+import { runIdempotentCall } from '@/storage/idempotency-keys';
+import { getReviewKey, readReviews, saveReview } from '@/storage/reviews';
+import { readSessions } from '@/storage/sessions';
+import { readProfile } from '@/storage/settings';
+import { getReviewReference } from './periods';
+
+/** Saves a review of `period`. An existing one is replaced only once the new one has arrived. */
+export async function generateReview(
+  { store, relay, services: { system } }: Runtime,
+  period: ReviewPeriod,
+): Promise<void> {
+  const createdAt = formatTimestamp(new Date());
+  const contextRange = getReviewContextRange(period);
+  const [profile, entries, sessions, earlierReviews] = await Promise.all([
+    readProfile(store),
+    readEntries(store, contextRange),
+    readSessions(store, period),
+    readReviews(store, contextRange),
+  ]);
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  const request = buildReviewRequest({
+    profile,
+    period,
+    entries,
+    sessions,
+    earlierReviews,
+    entriesById,
+  });
+
+  await runIdempotentCall(store, {
+    scope: getReviewKey(getReviewReference(period)),
+    createId: () => system.createId(),
+    async sendAndSave(idempotencyKey) {
+      const reply = await relay.requestReview(request, idempotencyKey);
+      await saveReview(
+        store,
+        createReview({ id: system.createId(), createdAt, period, entries, reply }),
+      );
+    },
+  });
+}
