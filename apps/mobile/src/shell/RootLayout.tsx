@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { SheetLayer, SheetProvider, ToastLayer } from '@/components';
 import { AppLock } from '@/features/app-lock';
+import { BackupTasks } from '@/features/backup';
 import { CreditsProvider } from '@/features/credits';
 import { useColors } from '@/theme';
 import { RootNavigator } from './RootNavigator';
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement {
               <CreditsProvider>
                 <SheetLayer>
                   <RootNavigator />
+                  <BackupTasks />
                 </SheetLayer>
               </CreditsProvider>
             </SheetProvider>

@@ -11,12 +11,14 @@ import {
 } from 'react';
 
 import { QueryFallback, ScrollScreen } from '@/components';
+import { finishPendingWipe, WipeError, WipeFailureScreen } from '@/features/backup';
 import { i18n, selectDefaultLanguage } from '@/i18n';
 import { openRuntime, RuntimeContext, type Runtime } from '@/runtime';
 import { useServices } from '@/services';
 import { FONT_FILES } from '@/theme';
 
-type LaunchState = { status: 'opening' | 'failed' } | { status: 'ready'; runtime: Runtime };
+type LaunchState =
+  { status: 'opening' | 'failed' | 'wipeFailed' } | { status: 'ready'; runtime: Runtime };
 
 /** Opens the store behind the splash screen. A failed read offers Retry, never an empty diary. */
 export function RuntimeProvider({ children }: { children: ReactNode }): ReactElement | null {
@@ -27,13 +29,15 @@ export function RuntimeProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     if (launch.status !== 'opening') return;
-    openRuntime(services).then(
-      (runtime) => setLaunch({ status: 'ready', runtime }),
-      () => {
-        void i18n.changeLanguage(selectDefaultLanguage(services.system.getLocale().languageTags));
-        setLaunch({ status: 'failed' });
-      },
-    );
+    finishPendingWipe(services)
+      .then(() => openRuntime(services))
+      .then(
+        (runtime) => setLaunch({ status: 'ready', runtime }),
+        (error: unknown) => {
+          void i18n.changeLanguage(selectDefaultLanguage(services.system.getLocale().languageTags));
+          setLaunch({ status: error instanceof WipeError ? 'wipeFailed' : 'failed' });
+        },
+      );
   }, [launch.status, services]);
 
   const runtime = useMemo(
@@ -50,6 +54,7 @@ export function RuntimeProvider({ children }: { children: ReactNode }): ReactEle
   }, [isWaiting]);
 
   if (isWaiting) return null;
+  if (launch.status === 'wipeFailed') return <WipeFailureScreen onRetry={restart} />;
   if (!runtime) {
     return (
       <ScrollScreen>

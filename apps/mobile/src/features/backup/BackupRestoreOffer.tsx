@@ -1,10 +1,25 @@
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextLink } from '@/components';
+import { Banner, TextLink } from '@/components';
+import { useHasUnrestoredBackup } from './use-backup-queries';
 
+/** The way to `/restore`: a quiet link, or a banner when the phone's backup brought a diary. */
 export function BackupRestoreOffer(): ReactElement {
   const { t } = useTranslation();
-  return <TextLink label={t('backup.offer.link')} onPress={() => router.push('/restore')} />;
+  const openRestore = (): void => router.push('/restore');
+
+  if (!useHasUnrestoredBackup()) {
+    return <TextLink label={t('backup.offer.link')} onPress={openRestore} />;
+  }
+  return (
+    <Banner
+      icon={ArchiveRestore}
+      tone="accent"
+      message={t('backup.offer.found')}
+      onPress={openRestore}
+    />
+  );
 }

@@ -5,3 +5,4 @@ export { useBuyPrompt, usePaidCallErrorHandler, type PaidOperation } from './pai
 export { RecoveryScreen } from './RecoveryScreen';
 export { TrialNotice } from './TrialNotice';
 export { useBalance, useCostLabel } from './use-balance';
+export { cacheWallet } from './wallet';
