@@ -18,6 +18,7 @@ type DatePhraseKind =
   | 'decade'
   | 'previousOccurrence'
   | 'unitsAgo'
+  | 'halfYearAgo'
   | 'fewUnitsAgo'
   | 'recentUnits'
   | 'recentFewUnits'
@@ -29,7 +30,8 @@ type DatePhraseKind =
   | 'weekOf'
   | 'before'
   | 'after'
-  | 'duration'
+  | 'firstUnits'
+  | 'finalUnits'
   | 'between'
   | 'since';
 

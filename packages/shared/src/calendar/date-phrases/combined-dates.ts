@@ -111,8 +111,15 @@ export function evaluateBetween({ dates, referenceDayKey }: RuleInput): DateExpr
     end = last.resolve(referenceDayKey);
     start = end && first.resolve(end.startDayKey);
   }
-  if (!start || !end || start.startDayKey > end.endDayKey) return null;
-  return createFixedDate(createRange(start.startDayKey, end.endDayKey));
+  if (!start || !end) return null;
+
+  // "This week and last week" names the later date first.
+  return createFixedDate(
+    createRange(
+      start.startDayKey < end.startDayKey ? start.startDayKey : end.startDayKey,
+      start.endDayKey > end.endDayKey ? start.endDayKey : end.endDayKey,
+    ),
+  );
 }
 
 export function evaluateSince({ dates, referenceDayKey }: RuleInput): DateExpression | null {

@@ -55,6 +55,10 @@ describe('kinds of phrase', () => {
     ['from November to February', '2025-11-01 2026-02-28'],
     ['between 3 and 9 May 2020', '2020-05-03 2020-05-09'],
     ['from 28 December 2020 to 2 January', '2020-12-28 2021-01-02'],
+    ['this week and last week', '2026-06-08 2026-06-21'],
+    ['in the first 3 days of May', '2026-05-01 2026-05-03'],
+    ['in the last two weeks of May', '2026-05-18 2026-05-31'],
+    ['half a year ago', '2025-12-14 2025-12-20'],
     ['since April', '2026-04-01 2026-06-17'],
   ])('reads "%s" as %s', (phrase, expected) => {
     expect(parse(`What happened ${phrase}?`)).toBe(expected);
@@ -241,6 +245,10 @@ test.each([
   ['fr', '2026-05-04'],
 ])('reads 4/5 in the order usual in %s', (lang, expected) => {
   expect(parse('4/5', { lang })).toBe(expected);
+});
+
+test('reads a hyphenated Portuguese weekday', () => {
+  expect(parse('na sexta-feira passada', { lang: 'pt' })).toBe('2026-06-12');
 });
 
 test('reads a year of a Japanese era', () => {

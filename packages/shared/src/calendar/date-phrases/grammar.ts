@@ -11,8 +11,10 @@ import {
 import { createFixedDate, createRange, getYearRange, type DateExpression } from './date-expression';
 import { createDayOfMonth, createMonth } from './named-dates';
 import {
-  evaluateDuration,
   evaluateFewUnitsAgo,
+  evaluateFinalUnits,
+  evaluateFirstUnits,
+  evaluateHalfYearAgo,
   evaluateOffset,
   evaluatePreviousOccurrence,
   evaluateRecentFewUnits,
@@ -120,6 +122,7 @@ export function createGrammar(table: DatePhraseTable): Rule[][] {
       ),
       createDateRule([...phrases.calendarDate, ...SHARED_CALENDAR_DATES], evaluateIntersection),
       createDateRule(phrases.unitsAgo, evaluateUnitsAgo),
+      createDateRule(phrases.halfYearAgo, evaluateHalfYearAgo),
       createDateRule(phrases.fewUnitsAgo, evaluateFewUnitsAgo),
       createDateRule(phrases.recentUnits, evaluateRecentUnits),
       createDateRule(phrases.recentFewUnits, evaluateRecentFewUnits),
@@ -140,7 +143,8 @@ export function createGrammar(table: DatePhraseTable): Rule[][] {
       createDateRule([...phrases.between, '{date} (-|–|~|〜) {date}'], evaluateBetween),
       createDateRule(['{digitDay} (-|–) {date}', '{date} (-|–) {digitDay}'], evaluateBetween),
       createDateRule(phrases.since, evaluateSince),
-      createDateRule(phrases.duration, evaluateDuration),
+      createDateRule(phrases.firstUnits, evaluateFirstUnits),
+      createDateRule(phrases.finalUnits, evaluateFinalUnits),
       createDateRule(phrases.before, (input) => evaluateOffset(input, -1)),
       createDateRule(phrases.after, (input) => evaluateOffset(input, 1)),
     ],

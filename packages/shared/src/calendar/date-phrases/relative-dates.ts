@@ -69,6 +69,10 @@ export function evaluateUnitsAgo(input: RuleInput): DateExpression | null {
   };
 }
 
+export function evaluateHalfYearAgo(input: RuleInput): DateExpression | null {
+  return evaluateUnitsAgo({ ...input, counts: [6], units: ['month'] });
+}
+
 export function evaluateFewUnitsAgo({ units, referenceDayKey }: RuleInput): DateExpression | null {
   const [unit] = units;
   if (!unit) return null;
@@ -119,12 +123,22 @@ export function evaluateOffset(input: RuleInput, direction: -1 | 1): DateExpress
   });
 }
 
-/** "Two weeks starting 20 May". */
-export function evaluateDuration(input: RuleInput): DateExpression | null {
+/** "The first ten days of May", "two weeks starting 20 May". */
+export function evaluateFirstUnits(input: RuleInput): DateExpression | null {
   const [date] = input.dates;
   const [span] = readSpans(input);
   if (!date || !span) return null;
   return deriveDate(date, ({ startDayKey }) =>
     createRange(startDayKey, shiftDayKey(shiftByUnits(startDayKey, span.count, span.unit), -1)),
+  );
+}
+
+/** "The last ten days of May". */
+export function evaluateFinalUnits(input: RuleInput): DateExpression | null {
+  const [date] = input.dates;
+  const [span] = readSpans(input);
+  if (!date || !span) return null;
+  return deriveDate(date, ({ endDayKey }) =>
+    createRange(shiftByUnits(shiftDayKey(endDayKey, 1), -span.count, span.unit), endDayKey),
   );
 }

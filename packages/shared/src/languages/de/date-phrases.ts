@@ -68,6 +68,7 @@ export const DE_DATE_PHRASES: DatePhraseTable = {
     decade: ['({year}|{shortYear}) (er|ern) [jahre|jahren]'],
     previousOccurrence: [`${LAST} ${NAMED}`],
     unitsAgo: [`[heute] vor [etwa|ungefähr|genau] ${COUNT} {unit} [[und] {number} {unit}]`],
+    halfYearAgo: ['vor einem halben jahr'],
     fewUnitsAgo: ['vor (ein paar|einigen|wenigen|mehreren) {unit}'],
     recentUnits: [`${LAST} {number} {unit}`, `seit ${COUNT} {unit}`],
     recentFewUnits: [`(letzten|vergangenen) [paar] {unit}`],
@@ -79,7 +80,8 @@ export const DE_DATE_PHRASES: DatePhraseTable = {
     weekOf: ['woche (vom|des|ab) ({date}|{ordinalDay})'],
     before: [`[[${COUNT}] {unit}] vor {date}`],
     after: [`[[${COUNT}] {unit}] nach {date}`],
-    duration: [`${COUNT} {unit} ab {date}`],
+    finalUnits: [`${LAST} {number} {unit} [im|von] {date}`],
+    firstUnits: ['ersten {number} {unit} [im|von] {date}', `${COUNT} {unit} ab {date}`],
     between: [
       '[von|vom] {date} bis ({date}|{ordinalDay})',
       '[von|vom] {day} bis {date}',

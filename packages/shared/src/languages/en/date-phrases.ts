@@ -72,6 +72,7 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
       `${COUNT} {unit} [[and] {number} {unit}] [[and] {number} {unit}] (ago|back)`,
       'this (day|time) last {unit}',
     ],
+    halfYearAgo: ['half a year ago'],
     fewUnitsAgo: ['([a] few|several|some) {unit} (ago|back)', 'the other {unit}'],
     recentUnits: [
       '(last|past|previous|recent) {number} {unit}',
@@ -92,7 +93,11 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
     weekOf: ['week (of|starting|beginning|commencing) [on] ({date}|{ordinalDay})', '{date} week'],
     before: [`[[${COUNT}] {unit}] (before|prior to) {date}`],
     after: [`[[${COUNT}] {unit}] after {date}`],
-    duration: [`${COUNT} {unit} (starting|beginning) [on|from] {date}`],
+    finalUnits: ['[(in|over|during|for) the] (last|final) {number} {unit} (of|in) {date}'],
+    firstUnits: [
+      'first {number} {unit} (of|in) {date}',
+      `${COUNT} {unit} (starting|beginning) [on|from] {date}`,
+    ],
     between: [
       `[from] {date} ${TO} ({date}|{ordinalDay}|{digitDay})`,
       `[from] {day} ${TO} {date}`,

@@ -62,6 +62,7 @@ export const ES_DATE_PHRASES: DatePhraseTable = {
     decade: ['(años|década) ({year}|{shortYear})'],
     previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED}`],
     unitsAgo: [`hace [unos|unas] ${COUNT} {unit} [[y] {number} {unit}]`, `${COUNT} {unit} atrás`],
+    halfYearAgo: ['hace medio año'],
     fewUnitsAgo: [`hace [unos|unas] [${FEW}] {unit}`, `${FEW} {unit} atrás`, 'el otro {unit}'],
     recentUnits: [
       `(${LAST}|${PAST}) {number} {unit}`,
@@ -84,7 +85,8 @@ export const ES_DATE_PHRASES: DatePhraseTable = {
     weekOf: ['semana (de|del|que (comienza|empieza|empezó|inicia)|a partir) ({date}|{day})'],
     before: [`[[${COUNT}] {unit}] antes {date}`],
     after: [`[[${COUNT}] {unit}] después {date}`],
-    duration: [`${COUNT} {unit} a partir {date}`],
+    finalUnits: [`${LAST} {number} {unit} (de|del) {date}`],
+    firstUnits: ['(primeros|primeras) {number} {unit} {date}', `${COUNT} {unit} a partir {date}`],
     between: [
       `[de|del|desde] {date} ${TO} ({date}|{digitDay})`,
       `[de|del|desde] {day} ${TO} {date}`,
@@ -95,6 +97,7 @@ export const ES_DATE_PHRASES: DatePhraseTable = {
     since: ['(desde|a partir) {date}', `(de|desde|entre) {date} (${TO}|y) (ahora|mañana)`],
   },
   exclusions: [
+    `hace ${COUNT} {unit} y (medio|media)`,
     'abril|mayo|julio|ene|feb|mar|abr|may|jun|jul|ago|sep|set|oct|nov|dic',
     '{season}|{weekend}|{holiday}',
     '(próximo|cada|todos los|los|un|con|a|santo) {weekday}',

@@ -64,6 +64,7 @@ export const FR_DATE_PHRASES: DatePhraseTable = {
     decade: ['années ({year}|{shortYear})'],
     previousOccurrence: [`{date} ${PAST}`, `${LAST} ({weekend}|{weekday})`],
     unitsAgo: [`(il y a|il ya|y a|ça fait) [environ] ${COUNT} {unit} [[et] {number} {unit}]`],
+    halfYearAgo: [],
     fewUnitsAgo: ['il y a (quelques|plusieurs) {unit}', "l'autre {unit}"],
     recentUnits: [
       `{number} (${LAST} {unit}|{unit} ${PAST})`,
@@ -80,7 +81,8 @@ export const FR_DATE_PHRASES: DatePhraseTable = {
     weekOf: ['semaine (du|de) ({date}|{day})'],
     before: [`[[${COUNT}] {unit}] avant {date}`],
     after: [`[[${COUNT}] {unit}] après {date}`],
-    duration: [`${COUNT} {unit} à partir {date}`],
+    finalUnits: [`{number} ${LAST} {unit} {date}`],
+    firstUnits: ['{number} (premiers|premières) {unit} {date}', `${COUNT} {unit} à partir {date}`],
     between: [
       `[de|d'|du|depuis|entre] {date} ${TO} ({date}|{digitDay})`,
       `[de|du|depuis] {day} ${TO} {date}`,
@@ -94,6 +96,7 @@ export const FR_DATE_PHRASES: DatePhraseTable = {
     ],
   },
   exclusions: [
+    `il y a ${COUNT} {unit} et (demi|demie)`,
     'mars|jan|fév|avr|sept|sep|oct|nov|déc|dim|lun|mar|mer|ven',
     '{season}|{weekend}|{holiday}',
     '(chaque|un|prochain) {weekday}|({weekday}|{month}|[ce|le] {weekend}) prochain',

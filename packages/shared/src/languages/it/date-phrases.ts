@@ -69,6 +69,7 @@ export const IT_DATE_PHRASES: DatePhraseTable = {
     decade: ['anni ({year}|{shortYear})'],
     previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED}`],
     unitsAgo: [`${COUNT} {unit} [[e] {number} {unit}] [[e] {number} {unit}] fa`],
+    halfYearAgo: ['mezzo anno fa'],
     fewUnitsAgo: [`[${FEW}] {unit} fa`, "l'altro {unit}"],
     recentUnits: [
       `(${LAST}|${PAST}) {number} {unit}`,
@@ -91,7 +92,11 @@ export const IT_DATE_PHRASES: DatePhraseTable = {
     weekOf: ["settimana (del|dell'|di) ({date}|{day})"],
     before: [`[[${COUNT}] {unit}] prima (di|del|dello|della|dell') {date}`],
     after: [`[[${COUNT}] {unit}] dopo {date}`],
-    duration: [`${COUNT} {unit} a partire (da|dal) {date}`],
+    finalUnits: [`${LAST} {number} {unit} (di|del) {date}`],
+    firstUnits: [
+      '(primi|prime) {number} {unit} {date}',
+      `${COUNT} {unit} a partire (da|dal) {date}`,
+    ],
     between: [
       `[da|dal|dall'|dalla] {date} ${TO} ({date}|{digitDay})`,
       `[da|dal|dall'] {day} ${TO} {date}`,

@@ -17,8 +17,8 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
   ordinals: 'primeiro|primeira, segundo|segunda, terceiro|terceira, quarto|quarta, quinto|quinta',
   months: `janeiro|jan, fevereiro|fev, março|mar, abril|abr, maio|mai, junho|jun, julho|jul,
     agosto|ago, setembro|set, outubro|out, novembro|nov, dezembro|dez`,
-  weekdays: `domingo, segunda [feira], terça [feira], quarta [feira], quinta [feira], sexta [feira],
-    sábado`,
+  weekdays: `domingo, segunda [[-] feira], terça [[-] feira], quarta [[-] feira],
+    quinta [[-] feira], sexta [[-] feira], sábado`,
   seasons: 'primavera, verão, outono, inverno',
   weekend: '(fim|final) de semana|fds',
   holidays: {
@@ -67,6 +67,7 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
       '(há|faz) [uns|umas|cerca de] {number} {unit} [[e] {number} {unit}]',
       '{number} {unit} [[e] {number} {unit}] atrás',
     ],
+    halfYearAgo: ['há meio ano|meio ano atrás'],
     fewUnitsAgo: [`(há|faz) ${FEW} {unit}`, `${FEW} {unit} atrás`, 'outro {unit}'],
     recentUnits: [
       `(${LAST}|${PAST}) {number} {unit}`,
@@ -85,7 +86,8 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
     weekOf: ['semana (de|do) ({date}|{day})'],
     before: ['[[{number}] {unit}] antes {date}'],
     after: ['[[{number}] {unit}] (depois|após) {date}'],
-    duration: ['{number} {unit} a partir {date}'],
+    finalUnits: [`${LAST} {number} {unit} (de|do) {date}`],
+    firstUnits: ['(primeiros|primeiras) {number} {unit} {date}', '{number} {unit} a partir {date}'],
     between: [
       `[de|do|desde] {date} ${TO} ({date}|{digitDay})`,
       `[de|do|desde] {day} ${TO} {date}`,
@@ -96,6 +98,7 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
     since: ['(desde [a]|a partir) {date}', `(de|desde|entre) {date} (${TO}|e) (agora|amanhã)`],
   },
   exclusions: [
+    'há {number} {unit} e (meio|meia)',
     // Without its cedilla, "março" is the name Marco.
     'março|jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez|rio de janeiro',
     `${ORDINAL_WEEKDAY}|{season}|{weekend}|{holiday}`,
