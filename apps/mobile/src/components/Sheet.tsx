@@ -4,6 +4,7 @@ import {
   createContext,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
   useState,
   type ReactElement,
@@ -36,6 +37,8 @@ export interface SheetProps {
 
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
+  // The portal host renders all sheets as siblings, so their keys must differ.
+  const sheetId = useId();
   // Each opening gets a new key, so that reopening during the exit does not reuse a closing sheet.
   const [presentation, setPresentation] = useState({ key: 0, isOpen, isMounted: isOpen });
   if (presentation.isOpen !== isOpen) {
@@ -55,7 +58,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!presentation.isMounted) return null;
   return (
     <Portal hostName={SHEET_HOST_NAME}>
-      <SheetSurface key={presentation.key} {...props} />
+      <SheetSurface key={`${sheetId}:${presentation.key}`} {...props} />
     </Portal>
   );
 }
