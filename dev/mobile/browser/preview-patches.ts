@@ -8,5 +8,7 @@ export function installPreviewPatches(): void {
   // A phone draws neither a focus ring around a field nor a permanent scroll bar.
   const style = document.createElement('style');
   style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  // A phone's multiline field grows with its text.
+  style.textContent += ' textarea { field-sizing: content }';
   document.head.append(style);
 }

@@ -1,4 +1,4 @@
-import type { AskMessage, DayKey } from '@sotto/shared';
+import { countDaysBetween, type AskMessage, type DayKey } from '@sotto/shared';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup, Icon, Text, Touchable } from '@/components';
-import { AiLabel } from '@/features/safety';
 import { useDateFormat } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { CoachCard } from './CoachCard';
+
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 interface AnswerCardProps {
   answer: AskMessage;
@@ -21,6 +22,12 @@ interface AnswerCardProps {
 export function AnswerCard({ answer, currentDayKey, onReport }: AnswerCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
+
+  function formatChipDay(dayKey: DayKey): string {
+    if (dayKey === currentDayKey) return t('common.today');
+    const isRecent = countDaysBetween(dayKey, currentDayKey) <= MAX_DAYS_WITHOUT_YEAR;
+    return formatDay(dayKey, 'dayMonthShort', isRecent ? dayKey : currentDayKey);
+  }
 
   return (
     <CoachCard>
@@ -34,11 +41,7 @@ export function AnswerCard({ answer, currentDayKey, onReport }: AnswerCardProps)
               key={dayKey}
               icon={Calendar}
               tone="accent"
-              label={
-                dayKey === currentDayKey
-                  ? t('common.today')
-                  : formatDay(dayKey, 'dayMonthShort', currentDayKey)
-              }
+              label={formatChipDay(dayKey)}
               spokenLabel={t('ask.openDay', { date: formatDay(dayKey, 'dayMonth', currentDayKey) })}
               onPress={() => router.push(`/day/${dayKey}`)}
             />
@@ -46,9 +49,9 @@ export function AnswerCard({ answer, currentDayKey, onReport }: AnswerCardProps)
         </ChipGroup>
       )}
       <View style={styles.footer}>
-        <View style={styles.label}>
-          <AiLabel />
-        </View>
+        <Text variant="caption" color="textMuted" style={styles.label}>
+          {t('ask.aiLabel')}
+        </Text>
         <Touchable label={t('safety.report.action')} onPress={onReport} style={styles.report}>
           <Icon glyph={Flag} size={16} color="textMuted" />
         </Touchable>

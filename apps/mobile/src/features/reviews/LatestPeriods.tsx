@@ -35,7 +35,7 @@ export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement 
   const unreadyCards = cards.filter(({ activity }) => !activity.isReady);
 
   return (
-    <View style={styles.cards}>
+    <View style={cards.length > 0 && styles.cards}>
       {reviews.length === 0 && readyCards.length === 0 && (
         <View style={styles.invitation}>
           <Message title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')}>

@@ -17,7 +17,7 @@ import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 import { DayBar } from './DayBar';
 import type { DayActivity } from './period-activity';
 
-const BAR_SIZES = { week: { width: 14, maxHeight: 62 }, month: { width: 8, maxHeight: 22 } };
+const BAR_SIZES = { week: { width: 14, maxHeight: 64 }, month: { width: 8, maxHeight: 22 } };
 const COLUMN_PERCENT = 100 / 7;
 
 interface PeriodChartProps {
@@ -76,13 +76,13 @@ function AxisLabel({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  card: { gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Just under a seventh, because rounding would otherwise wrap the last column.
   cell: {
     width: `${COLUMN_PERCENT - 0.01}%`,
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: 2,
+    gap: 2,
+    paddingVertical: SPACING.xs,
   },
 });

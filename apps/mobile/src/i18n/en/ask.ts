@@ -25,6 +25,7 @@ export const ask = {
   noMatchDetail: 'Nothing was sent or charged. Other words or a date may find it.',
   lookAcrossRecent: 'Look across recent days',
   noRecentEntries: 'There are no entries to look through yet.',
+  aiLabel: 'Written by AI. Not therapy.',
   openDay: 'Open {{date}}',
   clear: {
     action: 'Clear conversation',
