@@ -3,8 +3,8 @@ import type { Keyword } from './keywords';
 
 interface KeywordMatches {
   keyword: Keyword;
-  /** Maps the index of each text that has the keyword to a strength between 0 and 1. */
-  matches: Map<number, number>;
+  /** `strength` is between 0 and 1. */
+  matches: { index: number; strength: number }[];
 }
 
 type RelationTest = (index: number, nearbyIndex: number) => boolean;
@@ -14,7 +14,7 @@ const MATCH_SATURATION = 0.3;
 const GENERIC_KEYWORD_WEIGHT = 0.5;
 
 /** A text often continues one near it without naming the subject again. */
-const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
+const NEIGHBOR_DISTANCE = 2;
 const NEIGHBOR_SHARE = 0.6;
 
 /**
@@ -30,44 +30,44 @@ export function scoreByKeywords(
   let isSubjectFound = keywords.every((keyword) => keyword.isGeneric);
 
   for (const { keyword, matches } of findMatches(texts, keywords)) {
-    const rarity = Math.log(1 + (texts.length - matches.size + 0.5) / (matches.size + 0.5));
+    const rarity = Math.log(1 + (texts.length - matches.length + 0.5) / (matches.length + 0.5));
     const weight = keyword.isGeneric ? rarity * GENERIC_KEYWORD_WEIGHT : rarity;
-    isSubjectFound ||= matches.size > 0 && !keyword.isGeneric;
+    isSubjectFound ||= matches.length > 0 && !keyword.isGeneric;
 
-    shareWithNeighbors(matches, areRelated).forEach((strength, index) => {
-      scores[index] = (scores[index] ?? 0) + weight * strength;
-    });
+    const strengths = shareWithNeighbors(matches, texts.length, areRelated);
+    for (let index = 0; index < scores.length; index += 1) {
+      scores[index] = (scores[index] ?? 0) + weight * (strengths[index] ?? 0);
+    }
   }
   return isSubjectFound ? scores : scores.fill(0);
 }
 
 function findMatches(texts: string[], keywords: Keyword[]): KeywordMatches[] {
-  const results = keywords.map((keyword) => ({ keyword, matches: new Map<number, number>() }));
+  const results = keywords.map((keyword): KeywordMatches => ({ keyword, matches: [] }));
   // Each text is folded and scanned in turn, so that no second copy of the diary is held.
   texts.forEach((text, index) => {
     const foldedText = foldText(text);
-    for (const { keyword, matches } of results) {
+    results.forEach(({ keyword, matches }) => {
       const count = keyword.countMatches(foldedText);
-      if (count > 0) matches.set(index, count / (count + MATCH_SATURATION));
-    }
+      if (count > 0) matches.push({ index, strength: count / (count + MATCH_SATURATION) });
+    });
   });
   return results;
 }
 
 /** A text keeps its strongest claim to a keyword, so that a run of repeats does not add up. */
 function shareWithNeighbors(
-  matches: ReadonlyMap<number, number>,
+  matches: KeywordMatches['matches'],
+  textCount: number,
   areRelated: RelationTest,
-): Map<number, number> {
-  const strengths = new Map(matches);
-  matches.forEach((strength, index) => {
-    const share = strength * NEIGHBOR_SHARE;
-    for (const offset of NEIGHBOR_OFFSETS) {
-      const nearbyIndex = index + offset;
-      if (areRelated(index, nearbyIndex) && share > (strengths.get(nearbyIndex) ?? 0)) {
-        strengths.set(nearbyIndex, share);
-      }
+): Float64Array {
+  const strengths = new Float64Array(textCount);
+  for (const { index, strength } of matches) {
+    for (let target = index - NEIGHBOR_DISTANCE; target <= index + NEIGHBOR_DISTANCE; target += 1) {
+      if (target !== index && !areRelated(index, target)) continue;
+      const claim = target === index ? strength : strength * NEIGHBOR_SHARE;
+      if (claim > (strengths[target] ?? 0)) strengths[target] = claim;
     }
-  });
+  }
   return strengths;
 }

@@ -10,7 +10,7 @@ const SENTENCE_PATTERN = /[^.!?。！？\n]*(?:[.!?。！？\n]+\s*|$)/g;
 
 /** A match and both its neighbors fit in the smallest share of the budget, 400 characters. */
 const MAX_SEGMENT_LENGTH = 130;
-const SEGMENT_END = /[\s。！？、]$/;
+const SEGMENT_END = /[\s。！？、]/;
 const OVERLAP_LENGTH = 10;
 
 /** The share of a match's score that reaches the next sentence, and so on outwards. */
@@ -76,7 +76,7 @@ function takeSegment(sentence: string): string {
 function scoreSegments(segments: string[], keywords: Keyword[]): number[] {
   // A cut in unspaced text can divide a word, so such a segment is read with what follows it.
   const texts = segments.map((segment, index) =>
-    SEGMENT_END.test(segment)
+    SEGMENT_END.test(segment.slice(-1))
       ? segment
       : segment + (segments[index + 1] ?? '').slice(0, OVERLAP_LENGTH),
   );

@@ -1,5 +1,5 @@
-/** Everything that needs more than lowercasing: the backtick, and all that is not ASCII. */
-const SPECIAL_RUN_PATTERN = /[`\u0080-\uffff]+/g;
+/** What can need more than lowercasing: the backtick, and all that is not printable ASCII. */
+const SPECIAL_RUN_PATTERN = /[^ -_a-~]+/g;
 
 /** Spelling variants that Unicode normalization keeps apart. */
 const REPLACEMENTS: Record<string, string> = {
