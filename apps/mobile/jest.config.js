@@ -18,7 +18,12 @@ function createProject(platform) {
     // These run under Vitest, because they start the Expo CLI.
     testPathIgnorePatterns: ['/test/native/'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      // Metro bundles the source too. The CommonJS build's worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
