@@ -1,50 +1,29 @@
-import { listReadyEntries, type DayKey } from '@sotto/shared';
+import { listReadyEntries } from '@sotto/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Skeleton, Text } from '@/components';
+import { useDayEntries } from '@/features/entries';
 import { getDayOfMonth, useDateFormat } from '@/i18n';
-import { useRecordQuery } from '@/runtime';
-import { getDayEntriesPrefix, readDayEntries } from '@/storage/entries';
-import type { RecordStore } from '@/storage/record-store';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 import { buildExcerpt } from '../excerpt';
 import { describeDiaryDay } from './describe-day';
 import type { DiaryDay } from './diary-days';
-
-interface DayPreview {
-  /** Null when no entry has text. */
-  excerpt: string | null;
-  recordingCount: number;
-}
-
-async function readDayPreview(store: RecordStore, dayKey: DayKey): Promise<DayPreview> {
-  const entries = await readDayEntries(store, dayKey);
-  const [firstEntry] = listReadyEntries(entries);
-  return {
-    excerpt: firstEntry ? buildExcerpt(firstEntry.text) : null,
-    recordingCount: entries.filter(({ status }) => status !== 'ready').length,
-  };
-}
 
 /** Reads its own day, so that a list reads only the rows that it mounts. */
 export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
   const { dayKey } = day;
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
-  const { data: preview, isPending } = useRecordQuery({
-    queryKey: ['dayPreview', dayKey],
-    keyPrefixes: [getDayEntriesPrefix(dayKey)],
-    read: (store) => readDayPreview(store, dayKey),
-  });
+  const { data, isPending } = useDayEntries(dayKey);
+  const entries = data?.entries ?? [];
+  const [firstEntry] = listReadyEntries(entries);
+  const previewText = firstEntry ? buildExcerpt(firstEntry.text) : describeMissingText();
 
-  function getPreviewText(): string {
-    if (preview?.excerpt) return preview.excerpt;
-    if (preview?.recordingCount) {
-      return t('history.calendar.recordingOnly', { count: preview.recordingCount });
-    }
+  function describeMissingText(): string {
+    if (entries.length > 0) return t('history.calendar.recordingOnly', { count: entries.length });
     return t(day.entryCount === 0 ? 'history.calendar.reflectionOnly' : 'history.unreadableDay');
   }
 
@@ -52,7 +31,7 @@ export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
   const labelParts = [
     formatDay(dayKey, 'weekdayDayMonth'),
     ...captionParts,
-    ...(isPending ? [] : [getPreviewText()]),
+    ...(isPending ? [] : [previewText]),
   ];
 
   return (
@@ -73,11 +52,11 @@ export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
           <Skeleton />
         ) : (
           <Text
-            variant={preview?.excerpt ? 'bodySerif' : 'body'}
-            color={preview?.excerpt ? 'text' : 'textMuted'}
+            variant={firstEntry ? 'bodySerif' : 'body'}
+            color={firstEntry ? 'text' : 'textMuted'}
             numberOfLines={2}
           >
-            {getPreviewText()}
+            {previewText}
           </Text>
         )}
         <Text variant="caption" color="textMuted">

@@ -1,0 +1,21 @@
+import { buildEntry } from '../../../../../../packages/shared/test/diary-builders';
+import { prepareSearchDocuments } from './search-documents';
+
+const LONG_DIARY = Array.from({ length: 100 }, () =>
+  buildEntry('2027-01-08', 'word '.repeat(1000)),
+);
+
+test('lets another task run while a long diary is prepared', async () => {
+  const task = jest.fn();
+  setTimeout(task, 0);
+
+  await prepareSearchDocuments(LONG_DIARY);
+
+  expect(task).toHaveBeenCalled();
+});
+
+test('returns the entries of every slice, newest first', async () => {
+  const documents = await prepareSearchDocuments(LONG_DIARY);
+
+  expect(documents.map(({ entry }) => entry.id)).toEqual(LONG_DIARY.map(({ id }) => id).reverse());
+});
