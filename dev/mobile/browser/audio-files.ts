@@ -31,6 +31,7 @@ export function createBrowserAudioFiles(): AudioFileStorage {
       await wav.stream().pipeTo(await handle.createWritable());
       URL.revokeObjectURL(recorderUri);
     },
+    deleteRecorderFile: async (recorderUri) => URL.revokeObjectURL(recorderUri),
     hasFile,
     getFileUri: async (fileName) => URL.createObjectURL(await readFile(fileName)),
     createUploadPart: async (fileName) =>

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components';
+export { WelcomeScreen as default } from '@/features/onboarding';

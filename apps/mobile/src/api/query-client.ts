@@ -19,6 +19,10 @@ declare module '@tanstack/react-query' {
 
 export const WALLET_QUERY_KEY = ['wallet'] as const;
 
+export function hasKeyWithPrefix(keys: string[], keyPrefixes: readonly string[]): boolean {
+  return keyPrefixes.some((prefix) => keys.some((key) => key.startsWith(prefix)));
+}
+
 export function createQueryClient(store: RecordStore): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -31,9 +35,7 @@ export function createQueryClient(store: RecordStore): QueryClient {
 
   store.subscribe((changedKeys) => {
     void queryClient.invalidateQueries({
-      predicate: ({ meta }) =>
-        meta?.keyPrefixes.some((prefix) => changedKeys.some((key) => key.startsWith(prefix))) ??
-        false,
+      predicate: ({ meta }) => hasKeyWithPrefix(changedKeys, meta?.keyPrefixes ?? []),
     });
   });
   return queryClient;

@@ -5,7 +5,7 @@ import { SIZES, type ColorName } from '@/theme';
 import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
 
-const VARIANTS = {
+export const ICON_BUTTON_COLORS = {
   secondary: { background: 'surface', color: 'text', hasBorder: true },
   primary: { background: 'text', color: 'background', hasBorder: false },
   disabled: { background: 'surfaceMuted', color: 'textMuted', hasBorder: false },
@@ -31,7 +31,7 @@ export function IconButton({
       <IconDisc
         glyph={icon}
         size={SIZES.touchTarget}
-        {...VARIANTS[isDisabled ? 'disabled' : variant]}
+        {...ICON_BUTTON_COLORS[isDisabled ? 'disabled' : variant]}
       />
     </Touchable>
   );

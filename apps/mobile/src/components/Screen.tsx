@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors } from '@/theme';
+import { useHasOpenSheet } from './SheetLayer';
 
 export interface ScreenProps {
   /** A `NavigationBar` or a `PageTitle`, which stays in place. */
@@ -24,6 +25,8 @@ export function Screen({ header, footer, isTab = false, children }: ScreenProps)
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard then belongs to the sheet, and the screen behind it stays still.
+      enabled={!useHasOpenSheet()}
       // The keyboard covers the bottom inset, so the content does not keep clear of both.
       keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}

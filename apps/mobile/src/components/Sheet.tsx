@@ -20,14 +20,13 @@ import { SHEET_HOST_NAME, useOpenSheetCount } from './SheetLayer';
 
 const BACKDROP_OPACITY = 0.45;
 
-export const IsInSheetContext = createContext(false);
+/** Null outside a sheet. */
+export const SheetPhaseContext = createContext<'opening' | 'open' | null>(null);
 
 export interface SheetProps {
   isOpen: boolean;
   /** Called for a swipe down, a press on the backdrop and Android's Back. */
   onClose: () => void;
-  /** Called once the sheet has slid in, which is when a field can take the focus. */
-  onOpened?: () => void;
   /** Ignores swipes and the backdrop, for work that a stray touch must not end. */
   isLocked?: boolean;
   isDark?: boolean;
@@ -64,13 +63,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 function SheetSurface(props: SheetProps): ReactElement {
-  const { isOpen, onClose, onOpened, isLocked = false, isDark = false, children } = props;
+  const { isOpen, onClose, isLocked = false, isDark = false, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const systemScheme = useActiveColorScheme();
   const scheme = isDark ? 'dark' : systemScheme;
   const colors = COLORS[scheme];
   const sheetRef = useRef<BottomSheet>(null);
+  const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, animatedIndex.get() + 1) * BACKDROP_OPACITY,
@@ -119,7 +119,7 @@ function SheetSurface(props: SheetProps): ReactElement {
         backgroundComponent={null}
         handleComponent={null}
         style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
-        onChange={(index) => index === 0 && onOpened?.()}
+        onChange={(index) => index === 0 && setPhase('open')}
         onClose={() => isOpen && onClose()}
       >
         <BottomSheetScrollView
@@ -128,7 +128,7 @@ function SheetSurface(props: SheetProps): ReactElement {
         >
           <View style={[styles.handle, { backgroundColor: colors.textMuted }]} />
           <ColorSchemeOverride value={scheme}>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            <SheetPhaseContext value={phase}>{children}</SheetPhaseContext>
           </ColorSchemeOverride>
         </BottomSheetScrollView>
       </BottomSheet>

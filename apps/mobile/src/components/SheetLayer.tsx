@@ -25,12 +25,16 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
 export function SheetLayer({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
-      <View collapsable={false} style={styles.content} aria-hidden={use(OpenSheetCountContext) > 0}>
+      <View collapsable={false} style={styles.content} aria-hidden={useHasOpenSheet()}>
         {children}
       </View>
       <PortalHost name={SHEET_HOST_NAME} />
     </>
   );
+}
+
+export function useHasOpenSheet(): boolean {
+  return use(OpenSheetCountContext) > 0;
 }
 
 /** Hides the screens from the screen reader while `isOpen`. */

@@ -1,9 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY, useActiveColorScheme, useColors } from '@/theme';
-import { IsInSheetContext } from './Sheet';
+import { SheetPhaseContext } from './Sheet';
 
 interface TextFieldProps extends Omit<TextInputProps, 'aria-label'> {
   label: string;
@@ -14,16 +14,26 @@ interface TextFieldProps extends Omit<TextInputProps, 'aria-label'> {
 export function TextField({
   label,
   variant = 'box',
+  autoFocus = false,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  // A sheet moves above the keyboard only for its own kind of input.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const sheetPhase = use(SheetPhaseContext);
+  // A sheet moves above the keyboard only for its own kind of input, which takes the same props.
+  const Input = (sheetPhase ? BottomSheetTextInput : TextInput) as typeof TextInput;
+  const inputRef = useRef<TextInput>(null);
+
+  // A keyboard that opens while the sheet is still sliding in ends up covering it.
+  useEffect(() => {
+    if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
 
   return (
     <Input
+      ref={inputRef}
       aria-label={label}
+      autoFocus={autoFocus && !sheetPhase}
       keyboardAppearance={useActiveColorScheme()}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}

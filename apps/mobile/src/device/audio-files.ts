@@ -3,6 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { AudioFileStorage } from '@/services';
 import { DiaryPrivacy } from '../../modules/diary-privacy';
 
+function deleteIfPresent(target: File | Directory): void {
+  if (target.exists) target.delete();
+}
+
 export function createAudioFileStorage(): AudioFileStorage {
   const directory = new Directory(Paths.document, 'audio');
 
@@ -14,6 +18,7 @@ export function createAudioFileStorage(): AudioFileStorage {
       await DiaryPrivacy.excludeFromBackup(directory.uri);
       await recorderFile.move(new File(directory, fileName), { overwrite: true });
     },
+    deleteRecorderFile: async (recorderUri) => deleteIfPresent(new File(recorderUri)),
     hasFile: async (fileName) => new File(directory, fileName).exists,
     getFileUri: async (fileName) => new File(directory, fileName).uri,
     createUploadPart: async (fileName) => ({
@@ -21,12 +26,7 @@ export function createAudioFileStorage(): AudioFileStorage {
       name: fileName,
       type: 'audio/mp4',
     }),
-    async deleteFile(fileName) {
-      const file = new File(directory, fileName);
-      if (file.exists) file.delete();
-    },
-    async deleteAllFiles() {
-      if (directory.exists) directory.delete();
-    },
+    deleteFile: async (fileName) => deleteIfPresent(new File(directory, fileName)),
+    deleteAllFiles: async () => deleteIfPresent(directory),
   };
 }

@@ -5,25 +5,16 @@ import { useIsFocused } from 'expo-router';
 import { ENTRY_PREFIX, readEntries } from '@/storage/entries';
 import type { RecordStore } from '@/storage/record-store';
 import type { Runtime } from './open-runtime';
+import { createRecordQuery } from './record-queries';
 import { useRuntime } from './runtime-context';
-
-// A query that is invalidated while it runs can still be cached as fresh, with a deleted entry in it.
-async function readCurrentEntries(store: RecordStore): Promise<Entry[]> {
-  let hasChanged = false;
-  const unsubscribe = store.subscribe((changedKeys) => {
-    hasChanged ||= changedKeys.some((key) => key.startsWith(ENTRY_PREFIX));
-  });
-  const entries = await readEntries(store).finally(unsubscribe);
-  return hasChanged
-    ? readCurrentEntries(store)
-    : entries.filter(({ status }) => status === 'ready');
-}
 
 function getAllEntriesQuery(store: RecordStore): FetchQueryOptions<Entry[]> {
   return {
-    queryKey: ['allEntries'],
-    queryFn: () => readCurrentEntries(store),
-    meta: { keyPrefixes: [ENTRY_PREFIX] },
+    ...createRecordQuery(store, {
+      queryKey: ['allEntries'],
+      keyPrefixes: [ENTRY_PREFIX],
+      read: async () => (await readEntries(store)).filter(({ status }) => status === 'ready'),
+    }),
     // Structural sharing would compare every field of the whole diary after each read.
     structuralSharing: false,
   };

@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useMutation,
   useQuery,
-  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -10,13 +9,10 @@ import { useTranslation } from 'react-i18next';
 
 import { presentToast } from '@/components';
 import type { RecordStore } from '@/storage/record-store';
+import { createRecordQuery, type RecordRead } from './record-queries';
 import { useRuntime } from './runtime-context';
 
-interface RecordQueryOptions<Data> {
-  queryKey: QueryKey;
-  /** `read` runs again whenever a record whose key starts with one of these changes. */
-  keyPrefixes: readonly string[];
-  read: (store: RecordStore) => Data | Promise<Data>;
+interface RecordQueryOptions<Data> extends RecordRead<Data> {
   /** Keeps the previous key's data on screen while the next loads. */
   keepsPreviousData?: boolean;
 }
@@ -25,9 +21,7 @@ interface RecordQueryOptions<Data> {
 export function useRecordQuery<Data>(options: RecordQueryOptions<Data>): UseQueryResult<Data> {
   const { store } = useRuntime();
   return useQuery({
-    queryKey: options.queryKey,
-    queryFn: () => options.read(store),
-    meta: { keyPrefixes: options.keyPrefixes },
+    ...createRecordQuery(store, options),
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -29,6 +29,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export interface AudioFileStorage {
   /** Moves the recorder's file in as `fileName`. Does nothing if there is no file at the URI. */
   adoptFile(recorderUri: string, fileName: string): Promise<void>;
+  deleteRecorderFile(recorderUri: string): Promise<void>;
   hasFile(fileName: string): Promise<boolean>;
   getFileUri(fileName: string): Promise<string>;
   createUploadPart(fileName: string): Promise<UploadPart>;

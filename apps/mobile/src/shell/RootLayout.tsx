@@ -7,6 +7,7 @@ import { SheetLayer, SheetProvider, ToastLayer } from '@/components';
 import { AppLock } from '@/features/app-lock';
 import { BackupTasks } from '@/features/backup';
 import { CreditsProvider } from '@/features/credits';
+import { TranscriptionProvider } from '@/features/recording';
 import { useColors } from '@/theme';
 import { RootNavigator } from './RootNavigator';
 import { RuntimeProvider } from './RuntimeProvider';
@@ -21,10 +22,12 @@ export function RootLayout(): ReactElement {
           <AppLock>
             <SheetProvider>
               <CreditsProvider>
-                <SheetLayer>
-                  <RootNavigator />
-                  <BackupTasks />
-                </SheetLayer>
+                <TranscriptionProvider>
+                  <SheetLayer>
+                    <RootNavigator />
+                    <BackupTasks />
+                  </SheetLayer>
+                </TranscriptionProvider>
               </CreditsProvider>
             </SheetProvider>
           </AppLock>

@@ -1,6 +1,12 @@
-import { compareTimestamps, languageCodeSchema, timestampSchema } from '@sotto/shared';
+import {
+  compareTimestamps,
+  getTimestampDayKey,
+  languageCodeSchema,
+  timestampSchema,
+} from '@sotto/shared';
 import { z } from 'zod';
 
+import type { EntryReference } from './entries';
 import type { RecordStore } from './record-store';
 
 export const RECORDING_PREFIX = 'recording:';
@@ -14,8 +20,10 @@ const recordingSchema = z.object({
   purpose: z.enum(['entry', 'intro']),
   createdAt: timestampSchema,
   lang: languageCodeSchema,
-  /** Where the recorder writes, until the file has moved to the audio directory. */
+  /** Where the recorder wrote the file, before it moved to the audio directory. */
   recorderUri: z.string().nullable(),
+  /** Set by a 402. The file is not uploaded again until the balance covers it. */
+  requiredCredits: z.int().nullable(),
 });
 export type Recording = z.infer<typeof recordingSchema>;
 
@@ -27,6 +35,15 @@ export function getAudioFileName(id: string): string {
   return `${id}.m4a`;
 }
 
+/** A recording belongs to the day on which it started. */
+export function getRecordingEntryReference({ id, createdAt }: Recording): EntryReference {
+  return { id, dayKey: getTimestampDayKey(createdAt) };
+}
+
+export function readRecording(store: RecordStore, id: string): Promise<Recording | null> {
+  return store.read(getRecordingKey(id), recordingSchema);
+}
+
 /** Oldest first. */
 export async function readRecordings(store: RecordStore): Promise<Recording[]> {
   const recordings = await store.readMany(store.listKeys(RECORDING_PREFIX), recordingSchema);
@@ -35,4 +52,17 @@ export async function readRecordings(store: RecordStore): Promise<Recording[]> {
 
 export function saveRecording(store: RecordStore, recording: Recording): Promise<void> {
   return store.write({ [getRecordingKey(recording.id)]: recording });
+}
+
+/** Does nothing if the recording has been deleted. */
+export function setRequiredCredits(
+  store: RecordStore,
+  id: string,
+  requiredCredits: number | null,
+): Promise<void> {
+  return store.update(
+    getRecordingKey(id),
+    recordingSchema,
+    (recording) => recording && { ...recording, requiredCredits },
+  );
 }

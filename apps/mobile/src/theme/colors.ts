@@ -9,6 +9,8 @@ const lightColors = {
   onAccent: '#1F1B16',
   accentHalo: '#F6B73C47',
   accentStrong: '#BF7300',
+  /** The accent on a surface of the `text` colour, such as today's cell. */
+  accentOnText: '#F6B73C',
   accentText: '#8A5400',
   accentTint: '#FDEFCB',
   tryTint: '#E3EFE2',
@@ -34,6 +36,7 @@ const darkColors: Colors = {
   onAccent: '#1F1B16',
   accentHalo: '#F6B73C3D',
   accentStrong: '#F6B73C',
+  accentOnText: '#BF7300',
   accentText: '#F6C562',
   accentTint: '#45340F',
   tryTint: '#1C2A1F',

@@ -12,6 +12,10 @@ export class FakeAudioFiles implements AudioFileStorage {
     if (this.recorderUris.delete(recorderUri)) this.fileNames.add(fileName);
   }
 
+  async deleteRecorderFile(recorderUri: string) {
+    this.recorderUris.delete(recorderUri);
+  }
+
   async hasFile(fileName: string) {
     return this.fileNames.has(fileName);
   }

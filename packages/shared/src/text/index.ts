@@ -1,2 +1,3 @@
 export * from './fold-text';
 export * from './graphemes';
+export { shortenText } from './text-budget';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components';
+export { DiaryScreen as default } from '@/features/diary';

@@ -1,0 +1,1 @@
+export { EditIntroScreen as default } from '@/features/recording';

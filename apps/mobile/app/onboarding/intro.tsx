@@ -1,0 +1,1 @@
+export { IntroStep as default } from '@/features/onboarding';

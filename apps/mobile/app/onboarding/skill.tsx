@@ -1,0 +1,1 @@
+export { SkillStep as default } from '@/features/onboarding';

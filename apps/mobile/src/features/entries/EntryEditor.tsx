@@ -1,0 +1,80 @@
+import { MAX_NOTE_LENGTH, type Entry } from '@sotto/shared';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  CharacterCounter,
+  LIST_CONTENT_STYLE,
+  presentToast,
+  Screen,
+  TextField,
+} from '@/components';
+import { useRecordMutation, useRuntime } from '@/runtime';
+import { SPACING } from '@/theme';
+import { AudioPlayback } from './AudioPlayback';
+import { saveEntryText } from './entry-changes';
+import { EntryCaption } from './EntryCaption';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+interface EntryEditorProps {
+  entry: Entry;
+  header: ReactNode;
+}
+
+/** The entry as a page that can be read and edited in place. */
+export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const text = editedText ?? entry.text;
+  const hasChanges = text.trim() !== entry.text.trim();
+  // A transcript or an import can be longer than a note, and must stay editable.
+  const maxLength = entry.text.length + MAX_NOTE_LENGTH;
+
+  const saveMutation = useRecordMutation(async () => {
+    await saveEntryText(runtime, entry, text.trim());
+    Keyboard.dismiss();
+    runtime.services.system.playHaptic('success');
+    presentToast(t('entries.saved'));
+  });
+
+  const footer = (
+    <>
+      <CharacterCounter length={text.length} maxLength={maxLength} />
+      <Button
+        label={t('entries.saveChanges')}
+        isDisabled={!hasChanges || text.trim() === '' || text.length > maxLength}
+        onPress={() => saveMutation.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View style={[LIST_CONTENT_STYLE, styles.page]}>
+        {entry.audioPath && (
+          <AudioPlayback fileName={entry.audioPath} durationSeconds={entry.durationSeconds} />
+        )}
+        <EntryCaption entry={entry} detail={entry.editedAt && t('entries.edited')} />
+        <TextField
+          label={t('entries.textLabel')}
+          placeholder={t('entries.notePlaceholder')}
+          variant="page"
+          multiline
+          autoFocus={entry.text === ''}
+          value={text}
+          onChangeText={setEditedText}
+          style={styles.field}
+        />
+      </View>
+      <UnsavedChangesGuard hasChanges={hasChanges} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 0 },
+  field: { flex: 1 },
+});

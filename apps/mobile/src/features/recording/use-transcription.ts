@@ -1,0 +1,78 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '@/api/relay-error';
+import { announceMessage, presentToast } from '@/components';
+import { useBalance, useBuyPrompt, usePaidCallErrorHandler } from '@/features/credits';
+import type { Transcription } from '@/features/entries';
+import {
+  describeCallError,
+  useIsOnline,
+  usePreferences,
+  useRecordMutation,
+  useRecordQuery,
+} from '@/runtime';
+import { updateEntry } from '@/storage/entries';
+import {
+  getRecordingEntryReference,
+  readRecordings,
+  RECORDING_PREFIX,
+  setRequiredCredits,
+  type Recording,
+} from '@/storage/recordings';
+import { useTranscriptionQueue } from './transcription-context';
+
+export function useRecordings(): UseQueryResult<Recording[]> {
+  return useRecordQuery({
+    queryKey: ['recordings'],
+    keyPrefixes: [RECORDING_PREFIX],
+    read: readRecordings,
+  });
+}
+
+/** Returns a function that transcribes a recording next, and tells the user how that ended. */
+export function useRequestTranscription(): (recordingId: string) => void {
+  const { t } = useTranslation();
+  const queue = useTranscriptionQueue();
+  const handlePaidCallError = usePaidCallErrorHandler('transcription');
+
+  return (recordingId) =>
+    queue.enqueueNext(recordingId, (error) => {
+      if (error === null) announceMessage(t('recording.transcribed'));
+      else if (hasErrorCode(error, 'insufficient_credits', 'consent_required')) {
+        handlePaidCallError(error);
+      } else presentToast(describeCallError(error));
+    });
+}
+
+export function useTranscription(recordingId: string): Transcription {
+  const queue = useTranscriptionQueue();
+  const isQueued = useSyncExternalStore(queue.subscribe, () => queue.isQueued(recordingId));
+  const recording = useRecordings().data?.find(({ id }) => id === recordingId);
+  const isOnline = useIsOnline();
+  const { hasAiConsent } = usePreferences();
+  const credits = useBalance()?.credits ?? 0;
+  const requiredCredits = recording?.requiredCredits ?? null;
+  const openBuyPrompt = useBuyPrompt();
+  const requestTranscription = useRequestTranscription();
+
+  const retryMutation = useRecordMutation(async (store) => {
+    if (!recording) return;
+    await setRequiredCredits(store, recordingId, null);
+    await updateEntry(store, getRecordingEntryReference(recording), (entry) =>
+      entry.status === 'failed' ? { ...entry, status: 'pending' } : null,
+    );
+    requestTranscription(recordingId);
+  });
+  const retry = (): void => retryMutation.mutate();
+
+  if (isQueued) return { state: 'transcribing', retry };
+  if (!hasAiConsent) return { state: 'needsConsent', retry };
+  if (requiredCredits === null) return { state: isOnline ? 'retrying' : 'offline', retry };
+  if (requiredCredits <= credits) return { state: 'needsApproval', retry };
+  return {
+    state: 'needsCredits',
+    retry: () => openBuyPrompt('transcription', { requiredCredits, credits }),
+  };
+}
