@@ -15,6 +15,8 @@ export default defineConfig({
           name: 'relay',
           include: ['{apps,dev}/relay/**/*.test.ts'],
           globalSetup: 'apps/relay/test/global-setup.ts',
+          // No test mocks a module, so a worker loads the relay once for all its files.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

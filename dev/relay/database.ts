@@ -6,7 +6,7 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sotto_
 const CONNECTION_TIMEOUT_MS = 5000;
 const SQLSTATE_UNKNOWN_DATABASE = '3D000';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -4,39 +4,46 @@ import { PHRASEBOOKS } from './phrasebooks';
 import {
   findTopics,
   formatDay,
+  isFirstOfDay,
   joinParagraphs,
+  scoreSalience,
   shortenToQuote,
   splitSentences,
   splitWords,
 } from './text';
 
-const MAX_WHOLE_SENTENCE_LENGTH = 240;
-const STEM_LENGTH = 4;
+const MAX_WHOLE_SENTENCE_LENGTH = 200;
+const STEM_LENGTH = 5;
 
-/** A sentence is cited only if it scores at least this share of the best one. */
-const MIN_SCORE_RATIO = 0.6;
+/** A sentence is cited only if its relevance is at least this share of the best one's. */
+const MIN_RELEVANCE_RATIO = 0.7;
 
-const WEIGHTS = { keyword: 4, placeName: 3, topic: 2 };
+const WEIGHTS = { name: 8, keyword: 4, placeName: 3, topic: 2, properNoun: 1 };
+
+const PROPER_NOUN_PATTERN = / \p{Lu}\p{Ll}{2}|\p{Script=Katakana}{3}/u;
 
 export function composeAnswer(request: AskRequest): Pick<AskReply, 'answer' | 'citedDayKeys'> {
-  const { question, entries, referenceDayKey } = request;
+  const { entries, referenceDayKey } = request;
   const { lang } = request.focus;
   const { ask, citations } = PHRASEBOOKS[lang];
+  const monthPattern = buildMonthPattern(lang);
+  const question = request.question.replace(monthPattern, '');
 
-  const scoreSentence = createSentenceScorer(question, lang);
+  const scoreRelevance = createRelevanceScorer(question, lang);
   const ranked = entries
     .flatMap(({ dayKey, text }) =>
       splitSentences(text).map((sentence) => ({
         dayKey,
         sentence,
-        score: scoreSentence(sentence),
+        relevance: scoreRelevance(sentence.replace(monthPattern, '')),
+        salience: scoreSalience(sentence, lang),
       })),
     )
-    .sort((left, right) => right.score - left.score);
-  const bestScore = ranked[0]?.score ?? 0;
+    .sort((left, right) => right.relevance - left.relevance || right.salience - left.salience);
+  const bestRelevance = ranked[0]?.relevance ?? 0;
   const cited = ranked
-    .filter(({ score }) => score >= bestScore * MIN_SCORE_RATIO)
-    .filter(({ dayKey }, index, all) => all.findIndex((item) => item.dayKey === dayKey) === index)
+    .filter(({ relevance }) => relevance >= bestRelevance * MIN_RELEVANCE_RATIO)
+    .filter(isFirstOfDay)
     .slice(0, citations.length)
     .sort((left, right) => left.dayKey.localeCompare(right.dayKey));
 
@@ -45,39 +52,51 @@ export function composeAnswer(request: AskRequest): Pick<AskReply, 'answer' | 'c
       sentence.length <= MAX_WHOLE_SENTENCE_LENGTH ? sentence : shortenToQuote(sentence);
     return citations[index]?.(formatDay(dayKey, referenceDayKey, lang), quote);
   });
-  const isUnanswered = bestScore === 0 && listKeywordStems(question, lang).length > 0;
+  const isUnanswered = bestRelevance === 0 && listKeywords(question, lang).length > 0;
   return {
     answer: joinParagraphs([[isUnanswered ? ask.noMatch : ask.match, ...evidence]], lang),
     citedDayKeys: cited.map(({ dayKey }) => dayKey),
   };
 }
 
-/** Scores shared keywords, then a place name if the question asks where, then shared topics. */
-function createSentenceScorer(question: string, lang: LanguageCode): (sentence: string) => number {
+/** Scores shared names and keywords, a place name if the question asks where, and shared topics. */
+function createRelevanceScorer(question: string, lang: LanguageCode): (sentence: string) => number {
   const { wherePattern, placeNamePattern } = PHRASEBOOKS[lang].ask;
-  const questionStems = listKeywordStems(question, lang);
-  const questionTopics = findTopics(question, lang);
+  const keywords = listKeywords(question, lang);
+  const topics = findTopics(question, lang);
   const isAskingWhere = wherePattern.test(question);
 
   return (sentence) => {
-    const stems = listKeywordStems(sentence, lang);
-    const keywordCount = questionStems.filter((stem) => stems.includes(stem)).length;
-    const topicCount = questionTopics.filter(({ pattern }) => pattern.test(sentence)).length;
-    const placeNameCount = isAskingWhere && placeNamePattern.test(sentence) ? 1 : 0;
-    return (
-      keywordCount * WEIGHTS.keyword +
-      placeNameCount * WEIGHTS.placeName +
-      topicCount * WEIGHTS.topic
-    );
+    const stems = splitWords(sentence).map(getStem);
+    const keywordScore = keywords
+      .filter((keyword) => stems.includes(getStem(keyword)))
+      .map((keyword) => (/^\p{Lu}/u.test(keyword) ? WEIGHTS.name : WEIGHTS.keyword))
+      .reduce((total, weight) => total + weight, 0);
+    const topicCount = topics.filter(({ pattern }) => pattern.test(sentence)).length;
+    const placeScore =
+      Number(placeNamePattern.test(sentence)) * WEIGHTS.placeName +
+      Number(PROPER_NOUN_PATTERN.test(sentence)) * WEIGHTS.properNoun;
+    return keywordScore + topicCount * WEIGHTS.topic + (isAskingWhere ? placeScore : 0);
   };
 }
 
-function listKeywordStems(text: string, lang: LanguageCode): string[] {
+function listKeywords(question: string, lang: LanguageCode): string[] {
   const ignoredWords = foldText(PHRASEBOOKS[lang].ask.ignoredWords).split(' ');
-  const stems = splitWords(foldText(text))
+  return splitWords(question).filter((word) => {
+    const foldedWord = foldText(word);
     // Short words, and Japanese words in hiragana alone, are mostly grammar.
-    .filter((word) => /^[a-z]{3}|\p{Script=Han}|\p{Script=Katakana}/u.test(word))
-    .filter((word) => !ignoredWords.includes(word))
-    .map((word) => word.slice(0, STEM_LENGTH));
-  return [...new Set(stems)];
+    const isContentWord = /^[a-z]{3}|\p{Script=Han}|\p{Script=Katakana}/u.test(foldedWord);
+    return isContentWord && !ignoredWords.includes(foldedWord);
+  });
+}
+
+function getStem(word: string): string {
+  return foldText(word).slice(0, STEM_LENGTH);
+}
+
+/** The app has already selected the entries by date, and a month is neither keyword nor place. */
+function buildMonthPattern(lang: LanguageCode): RegExp {
+  const { format } = new Intl.DateTimeFormat(lang, { month: 'long' });
+  const names = Array.from({ length: 12 }, (_, index) => format(new Date(2000, index)));
+  return new RegExp(`\\b(${names.join('|')})(?![a-z])`, 'g');
 }

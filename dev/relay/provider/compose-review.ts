@@ -1,7 +1,7 @@
 import type { DayKey, ReviewReply, ReviewRequest } from '@sotto/shared';
 
 import { PHRASEBOOKS } from './phrasebooks';
-import { formatDay, joinParagraphs, listQuotes } from './text';
+import { formatDay, isFirstOfDay, joinParagraphs, listQuotes, scoreSalience } from './text';
 
 const MAX_THEME_COUNT = 3;
 
@@ -13,9 +13,14 @@ interface DatedQuote {
 export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' | 'themes'> {
   const { focus, kind, days, periodEnd } = request;
   const { review, skills, topics, citations } = PHRASEBOOKS[focus.lang];
-  const quotes = days.flatMap(({ dayKey, text, summary }) =>
-    listQuotes([text || (summary ?? '')]).map((quote) => ({ dayKey, quote })),
-  );
+  const quotes = days
+    .flatMap(({ dayKey, text, summary }) =>
+      listQuotes([text || (summary ?? '')]).map((quote) => ({ dayKey, quote })),
+    )
+    .sort(
+      (left, right) =>
+        scoreSalience(right.quote, focus.lang) - scoreSalience(left.quote, focus.lang),
+    );
   const threads = topics
     .map(({ theme, pattern }) => ({
       theme,
@@ -26,12 +31,12 @@ export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' 
     .slice(0, MAX_THEME_COUNT);
   const [mainThread = { theme: review.defaultTheme, quotes }, ...otherThreads] = threads;
 
-  const [firstQuote] = mainThread.quotes;
-  const lastQuote = mainThread.quotes.findLast(
-    ({ dayKey, quote }) => dayKey !== firstQuote?.dayKey && quote !== firstQuote?.quote,
-  );
+  const [firstQuote, lastQuote] = mainThread.quotes
+    .filter(isFirstOfDay)
+    .slice(0, 2)
+    .sort((left, right) => left.dayKey.localeCompare(right.dayKey));
   const otherQuote = [...otherThreads.flatMap((thread) => thread.quotes), ...quotes].find(
-    ({ quote }) => quote !== firstQuote?.quote && quote !== lastQuote?.quote,
+    ({ dayKey }) => dayKey !== firstQuote?.dayKey && dayKey !== lastQuote?.dayKey,
   );
   const citeQuote = (item: DatedQuote | undefined, index: number): string | undefined =>
     item && citations[index]?.(formatDay(item.dayKey, periodEnd, focus.lang), item.quote);
@@ -48,5 +53,5 @@ export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' 
 }
 
 function countDays(quotes: DatedQuote[]): number {
-  return new Set(quotes.map(({ dayKey }) => dayKey)).size;
+  return quotes.filter(isFirstOfDay).length;
 }

@@ -1,7 +1,7 @@
 import { foldText, type CoachReply, type CoachRequest } from '@sotto/shared';
 
 import { PHRASEBOOKS } from './phrasebooks';
-import { findTopics, joinParagraphs, listQuotes } from './text';
+import { findTopics, joinParagraphs, listQuotes, scoreSalience } from './text';
 
 type SessionText = Omit<CoachReply, 'isCrisis' | 'creditsCharged'>;
 
@@ -15,7 +15,9 @@ export function composeSession({ focus, entries, recurringPhrases }: CoachReques
   const firstQuote =
     candidates.find((quote) => phrase && foldText(quote).includes(foldText(phrase.text))) ??
     candidates[0];
-  const secondQuote = candidates.findLast((quote) => quote !== firstQuote);
+  const [secondQuote] = candidates
+    .filter((quote) => quote !== firstQuote)
+    .sort((left, right) => scoreSalience(right, focus.lang) - scoreSalience(left, focus.lang));
   const isPhraseExact = phrase && texts.some((text) => text.includes(phrase.text));
   const quotes = [firstQuote, secondQuote, isPhraseExact ? phrase.text : undefined];
 

@@ -47,8 +47,26 @@ function hasQuoteLength(text: string): boolean {
   return wordCount >= MIN_QUOTE_WORD_COUNT && wordCount <= MAX_QUOTE_WORD_COUNT;
 }
 
+/** Between 0 and 1: how well `sentence` would stand for its day. */
+export function scoreSalience(sentence: string, lang: LanguageCode): number {
+  const isReflective = PHRASEBOOKS[lang].reflectivePattern.test(sentence);
+  const hasTopic = findTopics(sentence, lang).length > 0;
+  const wordCount = splitWords(sentence).length;
+  const lengthScore = wordCount <= MAX_QUOTE_WORD_COUNT ? wordCount / MAX_QUOTE_WORD_COUNT : 0;
+  return (2 * Number(isReflective) + Number(hasTopic) + lengthScore) / 4;
+}
+
 export function findTopics(text: string, lang: LanguageCode): Topic[] {
   return PHRASEBOOKS[lang].topics.filter(({ pattern }) => pattern.test(text));
+}
+
+/** A predicate for `filter` that keeps one item of each day. */
+export function isFirstOfDay(
+  item: { dayKey: DayKey },
+  index: number,
+  items: { dayKey: DayKey }[],
+): boolean {
+  return items.findIndex(({ dayKey }) => dayKey === item.dayKey) === index;
 }
 
 /** Formats the day and month, with the year if it differs from that of `referenceDayKey`. */

@@ -11,6 +11,7 @@ export const de: Phrasebook = {
     (date, quote) => `Am ${date} hieß es: „${quote}“.`,
     (date, quote) => `Und am ${date}: „${quote}“.`,
   ],
+  reflectivePattern: /fühl|ich (will|möchte|glaube|merke)|gemerkt|\bgern/i,
   session: {
     open: (quote) => `Ein Satz fällt heute auf: „${quote}“.`,
     dwell: 'Das ist schnell gesagt und scheint doch viel von diesem Tag zu enthalten.',
@@ -76,7 +77,7 @@ export const de: Phrasebook = {
     match: 'Das hast du dazu gesagt.',
     noMatch: 'In den Einträgen, die ich gelesen habe, steht das nicht. Das hier kommt am nächsten.',
     ignoredWords:
-      'was wann wohin wer wie warum ich mich mir habe hat bin war der die das den dem ein eine und mit über für gesagt gemacht letzte letzten letztes letzter tag tage woche monat jahr heute gestern vor',
+      'was wann wohin wer wie warum ich mich mir habe hat bin war der die das den dem ein eine und mit über für gesagt gemacht letzte letzten letztes letzter tag tage woche monat jahr heute gestern vor passiert wichtig beschäftigt aufgefallen diese dieser',
     wherePattern: /\bwo(hin)?\b/i,
     placeNamePattern: /\b(in|nach) (?!Hause)\p{Lu}\p{Ll}+/u,
   },

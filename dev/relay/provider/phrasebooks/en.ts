@@ -12,13 +12,15 @@ export const en: Phrasebook = {
     (date, quote) => `On ${date} it was “${quote}”.`,
     (date, quote) => `And on ${date}, “${quote}”.`,
   ],
+  reflectivePattern:
+    /\bI(’m| am| was)? (felt|feel|want|wish|think|noticed?|realised|love|like|miss|need|forgot|keep|kept|didn’t|don’t)\b|\bmyself\b/i,
   session: {
     open: (quote) => `One line stands out today: “${quote}”.`,
     dwell: 'It takes a moment to say, and it seems to hold a good part of the day.',
     nameRepeat: (phrase, dayCount) =>
       `The words “${phrase}” have now come up on ${dayCount} different days, so this may be more than a passing thought.`,
     connect: (quote) =>
-      `You also said “${quote}”. Side by side, the two may show what takes up your days and what you want room for.`,
+      `You also said “${quote}”. The two belong to the same day, and may have more to do with each other than it first seems.`,
     summarize: (quote) => `The day centred on “${quote}”.`,
   },
   crisis: {
@@ -78,21 +80,21 @@ export const en: Phrasebook = {
     match: 'Here is what you said about it.',
     noMatch: 'I didn’t find that in the entries I looked at. This comes closest.',
     ignoredWords:
-      'what when where who why how which was were did does have has had been the and for with about that this these any ever often most last past next day days week weekend month year today yesterday ago recently lately say said talk mention feel felt like things going',
+      'what when where who why how which was were did does have has had been the and for with about that this these any ever often most last past next day days week weekend month year today yesterday ago recently lately say said talk mention feel felt like things going stood out mind mattered happened well from you',
     wherePattern: /\bwhere\b/i,
     placeNamePattern:
-      /\b(in|to|around|visited) (?!(?:January|February|March|April|May|June|July|August|September|October|November|December)\b)\p{Lu}\p{Ll}+/u,
+      /\b(in|around|visited|(went|go|going|flew|drove|trip|train|flight) to) \p{Lu}\p{Ll}+/u,
   },
   review: {
     open: {
-      week: 'One thread runs through this week more than any other.',
+      week: 'One subject stands out when the week is read as a whole.',
       month: 'Seen from a step back, the month keeps returning to one subject.',
     },
     contrast: 'Something else ran alongside it, more quietly.',
     close: {
       week: 'None of this has to be settled before the new week starts.',
       month:
-        'What changed may be less the days themselves than what you notice in them. One question for the month ahead.',
+        'What changed may be less the days themselves than what you notice in them. Here is a question to take into the next month.',
     },
     defaultTheme: 'Everyday moments',
   },
@@ -110,7 +112,7 @@ export const en: Phrasebook = {
     {
       keyword: 'work',
       theme: 'The pace of work',
-      pattern: /\b(work|meeting|deadline|email|desk|project|office)/i,
+      pattern: /\b(work|meeting|deadline|email|desk|projects?\b|office)/i,
     },
     {
       keyword: 'family',

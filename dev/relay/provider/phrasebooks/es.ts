@@ -11,6 +11,7 @@ export const es: Phrasebook = {
     (date, quote) => `El ${date} fue «${quote}».`,
     (date, quote) => `Y el ${date}, «${quote}».`,
   ],
+  reflectivePattern: /sent[íi]|siento|quiero|creo que|me gusta|echo de menos/i,
   session: {
     open: (quote) => `Hoy destaca una frase: «${quote}».`,
     dwell: 'Se dice en un momento y parece contener buena parte del día.',
@@ -75,7 +76,7 @@ export const es: Phrasebook = {
     match: 'Esto es lo que dijiste al respecto.',
     noMatch: 'No lo he encontrado en las entradas que he mirado. Esto es lo más parecido.',
     ignoredWords:
-      'qué cuándo dónde adónde quién cómo cuál por para con sobre los las del una fue hice dije sentí pasado pasada último última día días semana mes año hoy ayer hace últimamente',
+      'qué cuándo dónde adónde quién cómo cuál por para con sobre los las del una fue hice dije sentí pasado pasada último última día días semana mes año hoy ayer hace últimamente pasó importó destacó tenía mente cabeza ido esta este',
     wherePattern: /d[óo]nde/i,
     placeNamePattern: /\b(en|a|por) \p{Lu}\p{Ll}+/u,
   },

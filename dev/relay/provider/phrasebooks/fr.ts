@@ -11,6 +11,7 @@ export const fr: Phrasebook = {
     (date, quote) => `Le ${date}, c’était «\u00a0${quote}\u00a0».`,
     (date, quote) => `Et le ${date}, «\u00a0${quote}\u00a0».`,
   ],
+  reflectivePattern: /je me sens|senti|je veux|je crois|j’aime|envie/i,
   session: {
     open: (quote) => `Une phrase ressort aujourd’hui\u00a0: «\u00a0${quote}\u00a0».`,
     dwell: 'C’est vite dit, et cela semble contenir une bonne part de la journée.',
@@ -78,7 +79,7 @@ export const fr: Phrasebook = {
     noMatch:
       'Je ne l’ai pas trouvé dans les entrées que j’ai lues. Voici ce qui s’en approche le plus.',
     ignoredWords:
-      'que quoi quand qui comment quel quelle pourquoi est était suis les des une pour avec sur dans mon mes dit fait dernier dernière passé passée jour jours semaine mois année hier récemment',
+      "que quoi quand qui comment quel quelle pourquoi est était suis les des une pour avec sur dans mon mes dit fait dernier dernière passé passée jour jours semaine mois année hier récemment marqué compté tête avais cette s'est",
     wherePattern: /où/i,
     placeNamePattern: /(?:^| )(à|au|en) \p{Lu}\p{Ll}+/u,
   },

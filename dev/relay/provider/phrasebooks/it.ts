@@ -11,6 +11,7 @@ export const it: Phrasebook = {
     (date, quote) => `Il giorno ${date} era «${quote}».`,
     (date, quote) => `E il giorno ${date}, «${quote}».`,
   ],
+  reflectivePattern: /mi sento|sentit|voglio|vorrei|credo|mi piace/i,
   session: {
     open: (quote) => `Oggi spicca una frase: «${quote}».`,
     dwell: 'Si dice in un attimo, e sembra contenere buona parte della giornata.',
@@ -74,7 +75,7 @@ export const it: Phrasebook = {
     match: 'Ecco che cosa ne hai detto.',
     noMatch: 'Non l’ho trovato nelle note che ho letto. Questo è ciò che si avvicina di più.',
     ignoredWords:
-      'che cosa quando dove chi come quale perché per con una del della mio mia sono stato stata detto fatto scorso scorsa ultimo ultima giorno giorni settimana mese anno oggi ieri ultimamente',
+      'che cosa quando dove chi come quale perché per con una del della mio mia sono stato stata detto fatto scorso scorsa ultimo ultima giorno giorni settimana mese anno oggi ieri ultimamente successo contato colpito mente avevo questa andata',
     wherePattern: /\bdove?\b/i,
     placeNamePattern: /\b(a|ad|in) \p{Lu}\p{Ll}+/u,
   },

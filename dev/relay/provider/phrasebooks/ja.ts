@@ -11,6 +11,7 @@ export const ja: Phrasebook = {
     (date, quote) => `${date}の言葉は「${quote}」でした。`,
     (date, quote) => `そして${date}には「${quote}」とあります。`,
   ],
+  reflectivePattern: /思[っうい]|感じ|気づ|たい|好き/,
   session: {
     open: (quote) => `今日は「${quote}」という言葉が心に残ります。`,
     dwell: '短いひと言ですが、一日の多くがそこに入っているようです。',
@@ -75,7 +76,7 @@ export const ja: Phrasebook = {
   ask: {
     match: 'そのことについて、こう話していました。',
     noMatch: '読んだ記録の中には見つかりませんでした。いちばん近いのは次の記録です。',
-    ignoredWords: '何 誰 私 今日 昨日 先週 今週 先月 今月 去年 昨年 今年 最近 週末',
+    ignoredWords: '何 誰 私 今日 昨日 先週 今週 先月 今月 去年 昨年 今年 最近 週末 印象 大切 考え',
     wherePattern: /どこ/,
     placeNamePattern: /[\p{Script=Katakana}ー\p{Script=Han}]{2}[にへ](行|着|来)/u,
   },

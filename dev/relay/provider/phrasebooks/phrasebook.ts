@@ -13,6 +13,8 @@ export interface Phrasebook {
   transcripts: string[];
   /** The first, second and third citation of a paragraph. */
   citations: ((date: string, quote: string) => string)[];
+  /** Marks a sentence about the speaker's own feelings or wishes. */
+  reflectivePattern: RegExp;
   session: {
     open(quote: string): string;
     dwell: string;

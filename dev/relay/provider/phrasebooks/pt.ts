@@ -11,6 +11,7 @@ export const pt: Phrasebook = {
     (date, quote) => `Em ${date}, foi “${quote}”.`,
     (date, quote) => `E em ${date}, “${quote}”.`,
   ],
+  reflectivePattern: /senti|sinto|quero|acho que|gosto|saudade/i,
   session: {
     open: (quote) => `Uma frase se destaca hoje: “${quote}”.`,
     dwell: 'Leva um instante para dizer e parece guardar boa parte do dia.',
@@ -73,7 +74,7 @@ export const pt: Phrasebook = {
     match: 'Eis o que você disse sobre isso.',
     noMatch: 'Não encontrei isso nos registros que li. Isto é o que mais se aproxima.',
     ignoredWords:
-      'que quando onde aonde quem como qual por para com sobre uma dos das meu minha foi fiz disse senti passado passada último última dia dias semana mês ano hoje ontem ultimamente',
+      'que quando onde aonde quem como qual por para com sobre uma dos das meu minha foi fiz disse senti passado passada último última dia dias semana mês ano hoje ontem ultimamente aconteceu importou marcou cabeça esta este nesta',
     wherePattern: /onde/i,
     placeNamePattern: /\b(em|a|para|no|na) \p{Lu}\p{Ll}+/u,
   },

@@ -1,9 +1,9 @@
+import { truncateText } from '@sotto/shared';
 import { z } from 'zod';
 
 const MAX_LABEL_LENGTH = 60;
 
 const SENTENCE_SEGMENTER = new Intl.Segmenter('en', { granularity: 'sentence' });
-const GRAPHEME_SEGMENTER = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 // Providers differ on `minLength` and `maxLength` in strict mode. Refinements and overwrites stay
 // out of the JSON schema, and shortening a long text is better than failing a paid call.
@@ -12,7 +12,7 @@ const GRAPHEME_SEGMENTER = new Intl.Segmenter('en', { granularity: 'grapheme' })
 export function defineTextField(maxLength: number): z.ZodType<string> {
   return z
     .string()
-    .overwrite((text) => shortenText(text.trim(), maxLength))
+    .overwrite((text) => truncateAtSentence(text.trim(), maxLength))
     .refine((text) => text !== '');
 }
 
@@ -28,9 +28,8 @@ export function defineLabelsField(maxCount: number): z.ZodType<string[]> {
 }
 
 /** Cuts after the last whole sentence that fits, or within the first sentence if none does. */
-function shortenText(text: string, maxLength: number): string {
+function truncateAtSentence(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const sentenceEnd = SENTENCE_SEGMENTER.segment(text).containing(maxLength)?.index;
-  const graphemeEnd = GRAPHEME_SEGMENTER.segment(text).containing(maxLength)?.index;
-  return text.slice(0, sentenceEnd || graphemeEnd).trimEnd();
+  return truncateText(text, sentenceEnd || maxLength).trimEnd();
 }
