@@ -83,7 +83,8 @@ describe('keywords', () => {
   });
 });
 
-describe('dates', () => {
+// Two of these tests run 366 selections each.
+describe('dates', { timeout: 60_000 }, () => {
   test('selects the entries of a named day that share no word with the question', () => {
     const entries = [buildEntry('yesterday', 1, 'Risotto.'), buildEntry('earlier', 2, 'Soup.')];
     expect(selectIds('What did I eat yesterday?', entries)).toEqual(['yesterday']);
