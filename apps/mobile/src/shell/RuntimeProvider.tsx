@@ -11,14 +11,15 @@ import {
 } from 'react';
 
 import { QueryFallback, ScrollScreen } from '@/components';
-import { finishPendingWipe, WipeError, WipeFailureScreen } from '@/features/backup';
+import { finishPendingWipe, WipeError, WipeScreen } from '@/features/backup';
 import { i18n, selectDefaultLanguage } from '@/i18n';
 import { openRuntime, RuntimeContext, type Runtime } from '@/runtime';
 import { useServices } from '@/services';
 import { FONT_FILES } from '@/theme';
 
 type LaunchState =
-  { status: 'opening' | 'failed' | 'wipeFailed' } | { status: 'ready'; runtime: Runtime };
+  | { status: 'opening' | 'failed' | 'wiping' | 'wipeFailed' }
+  | { status: 'ready'; runtime: Runtime };
 
 /** Opens the store behind the splash screen. A failed read offers Retry, never an empty diary. */
 export function RuntimeProvider({ children }: { children: ReactNode }): ReactElement | null {
@@ -29,7 +30,7 @@ export function RuntimeProvider({ children }: { children: ReactNode }): ReactEle
 
   useEffect(() => {
     if (launch.status !== 'opening') return;
-    finishPendingWipe(services)
+    finishPendingWipe(services, () => setLaunch({ status: 'wiping' }))
       .then(() => openRuntime(services))
       .then(
         (runtime) => setLaunch({ status: 'ready', runtime }),
@@ -54,7 +55,9 @@ export function RuntimeProvider({ children }: { children: ReactNode }): ReactEle
   }, [isWaiting]);
 
   if (isWaiting) return null;
-  if (launch.status === 'wipeFailed') return <WipeFailureScreen onRetry={restart} />;
+  if (launch.status === 'wiping' || launch.status === 'wipeFailed') {
+    return <WipeScreen hasFailed={launch.status === 'wipeFailed'} onRetry={restart} />;
+  }
   if (!runtime) {
     return (
       <ScrollScreen>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, TextLink } from '@/components';
 import { useHasUnrestoredBackup } from './use-backup-queries';
@@ -15,11 +16,17 @@ export function BackupRestoreOffer(): ReactElement {
     return <TextLink label={t('backup.offer.link')} onPress={openRestore} />;
   }
   return (
-    <Banner
-      icon={ArchiveRestore}
-      tone="accent"
-      message={t('backup.offer.found')}
-      onPress={openRestore}
-    />
+    <View style={styles.banner}>
+      <Banner
+        icon={ArchiveRestore}
+        tone="accent"
+        message={t('backup.offer.found')}
+        onPress={openRestore}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { width: '100%' },
+});

@@ -4,4 +4,4 @@ export { DataScreen } from './DataScreen';
 export { DeleteDataScreen } from './DeleteDataScreen';
 export { RestoreScreen } from './RestoreScreen';
 export { finishPendingWipe, WipeError } from './wipe';
-export { WipeFailureScreen } from './WipeFailureScreen';
+export { WipeScreen } from './WipeScreen';

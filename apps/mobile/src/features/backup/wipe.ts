@@ -19,8 +19,9 @@ export async function beginWipe(store: RecordStore): Promise<void> {
 }
 
 /** Runs at every launch, before the store opens. Every step is idempotent. */
-export async function finishPendingWipe(services: Services): Promise<void> {
+export async function finishPendingWipe(services: Services, onStart?: () => void): Promise<void> {
   if (!(await isWipePending(services.keyValueStorage))) return;
+  onStart?.();
 
   const steps = [
     () => removeAllRecords(services.keyValueStorage),

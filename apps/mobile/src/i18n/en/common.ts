@@ -18,7 +18,7 @@ export const common = {
   tryAgain: 'Try again',
   yesterday: 'Yesterday',
   entryCount_one: '{{count}} entry',
-  entryCount_other: '{{count}} entries',
+  entryCount_other: '{{count, number}} entries',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   creditCount_one: '{{count}} credit',
