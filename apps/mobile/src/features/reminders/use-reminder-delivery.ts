@@ -1,6 +1,6 @@
 import type { ReminderSetting } from '@sotto/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,10 +17,18 @@ async function applyReminderSetting(reminders: Reminders, setting: ReminderSetti
     : reminders.cancelAll());
 }
 
+// `router.dismissTo` pops only one stack and does not switch tabs. `pop` applies at each level.
+function openDiary(navigation: ReturnType<typeof useNavigationContainerRef>): void {
+  // A navigator marks the `params` object as consumed, so each call needs a new one.
+  const params = { screen: '(tabs)', pop: true, params: { screen: 'index' } };
+  navigation.dispatch({ type: 'NAVIGATE', payload: { name: '(main)', pop: true, params } });
+}
+
 /** Keeps the phone's notifications in step with the saved setting, and opens the Diary on a tap. */
 export function useReminderDelivery(): void {
   const { t, i18n } = useTranslation();
   const { reminders } = useServices();
+  const navigation = useNavigationContainerRef();
   const queryClient = useQueryClient();
   const { reminder } = usePreferences();
   const { mutate: applySetting } = useMutation({
@@ -40,5 +48,5 @@ export function useReminderDelivery(): void {
   });
 
   // A tap that launches the app needs no handling, because every launch opens on the Diary.
-  useEffect(() => reminders.subscribeToTaps(() => router.dismissTo('/')), [reminders]);
+  useEffect(() => reminders.subscribeToTaps(() => openDiary(navigation)), [reminders, navigation]);
 }

@@ -21,7 +21,7 @@ export const settings = {
     title: 'AI consent',
     heading: 'You decide what is sent',
     introduction:
-      'Sotto uses {{provider}} to turn your voice into text and to write your coaching. It doesn’t store what it is sent.',
+      'Sotto uses {{provider}} to turn your voice into text and to write your coaching. {{provider}} doesn’t store what it is sent.',
     toggle: 'Share with {{provider}}',
     toggleDescription: 'Your recordings, and the entries the coach needs',
     needsTitle: 'Needs AI',
