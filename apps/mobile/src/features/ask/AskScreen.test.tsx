@@ -1,5 +1,4 @@
 import { shiftDayKey, type AskMessage } from '@sotto/shared';
-import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
@@ -10,6 +9,7 @@ import {
   TODAY,
 } from '@test/launch-app';
 import { enterText, pressControl, setOnline } from '@test/user-actions';
+import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
 
 const ROUTE = 'POST /v1/ask';
 const FIELD = 'Your question';

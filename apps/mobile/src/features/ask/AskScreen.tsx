@@ -31,7 +31,8 @@ export function AskScreen(): ReactElement {
   const exchanges = thread.isError ? undefined : thread.data;
   const notice = unsavedQuestion?.isCrisis ? <CrisisNotice /> : null;
 
-  function handleSubmit(text: string, clearText: () => void): void {
+  function handleSubmit(text: string, clearText?: () => void): void {
+    if (answering.isPending) return;
     // On a small phone the keyboard would cover the answer, or the crisis notice.
     Keyboard.dismiss();
     submitQuestion(text, clearText);
@@ -69,9 +70,7 @@ export function AskScreen(): ReactElement {
           <QueryFallback query={thread} />
         </View>
       )}
-      {exchanges?.length === 0 && (
-        <EmptyThread notice={notice} onSuggestionPress={submitQuestion} />
-      )}
+      {exchanges?.length === 0 && <EmptyThread notice={notice} onSuggestionPress={handleSubmit} />}
       {exchanges && exchanges.length > 0 && (
         <Thread exchanges={exchanges} answering={answering} notice={notice} />
       )}

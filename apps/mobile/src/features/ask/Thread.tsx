@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { useDisclosure } from '@/components';
@@ -36,12 +37,15 @@ export function Thread({ exchanges, answering, notice }: ThreadProps): ReactElem
     if (hasNotice) listRef.current?.scrollToEnd();
   }, [hasNotice]);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      listRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
+  // The keyboard shortens the list, which would hide the answer that a follow-up is about.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = Keyboard.addListener('keyboardDidShow', () =>
+        listRef.current?.scrollToEnd(),
+      );
+      return () => subscription.remove();
+    }, []),
+  );
 
   return (
     <>

@@ -1,5 +1,4 @@
 import type { AskRequest } from '@sotto/shared';
-import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
 
 import { fetchAllEntries, openRuntime, type Runtime } from '@/runtime';
 import { clearAskMessages, readAskMessages, saveQuestion } from '@/storage/ask-messages';
@@ -7,6 +6,7 @@ import { getEntryKey, saveEntry } from '@/storage/entries';
 import type { FakePhone } from '@test/fake-phone';
 import { KillSwitch } from '@test/kill-switch';
 import { createOnboardedPhone, TODAY } from '@test/launch-app';
+import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
 import { answerQuestion, createQuestion } from './answer-question';
 import { groupExchanges } from './exchanges';
 

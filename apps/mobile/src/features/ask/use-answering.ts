@@ -37,7 +37,7 @@ export function useAnswering(): Answering {
     if (runningCount > 0) return;
 
     mutate(input, {
-      onError: (callError) => handleCallError(callError),
+      onError: handleCallError,
       onSuccess(answer) {
         if (!isNoMatch(answer)) announceMessage(answer.text);
         else if (input.scope === 'recent') presentToast(t('ask.noRecentEntries'));

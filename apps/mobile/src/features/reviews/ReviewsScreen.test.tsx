@@ -1,13 +1,13 @@
 import { shiftDayKey } from '@sotto/shared';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime, launchOnboardedApp } from '@test/launch-app';
+import { pressControl, setOnline } from '@test/user-actions';
 import {
   buildEntry,
   buildReview,
   buildSession,
 } from '../../../../../packages/shared/test/diary-builders';
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-import { advanceTime, launchOnboardedApp } from '@test/launch-app';
-import { pressControl, setOnline } from '@test/user-actions';
 
 const ROUTE = 'POST /v1/review';
 const WEEK_PATH = '/review/week/2027-01-10';

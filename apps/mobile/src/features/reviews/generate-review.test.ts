@@ -1,15 +1,15 @@
 import { getLastFullPeriod, hasUnchangedSources } from '@sotto/shared';
-import {
-  buildEntry,
-  buildReview,
-  buildSession,
-} from '../../../../../packages/shared/test/diary-builders';
 
 import { openRuntime } from '@/runtime';
 import { getEntryKey, saveEntry } from '@/storage/entries';
 import { readReviews } from '@/storage/reviews';
 import { KillSwitch } from '@test/kill-switch';
 import { createOnboardedPhone, TODAY } from '@test/launch-app';
+import {
+  buildEntry,
+  buildReview,
+  buildSession,
+} from '../../../../../packages/shared/test/diary-builders';
 import { generateReview } from './generate-review';
 
 const ROUTE = 'POST /v1/review';

@@ -19,7 +19,7 @@ export function useReviewGeneration(period: ReviewPeriod): ReviewGeneration {
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: () => generateReview(runtime, period),
-    onError: (error) => handleCallError(error),
+    onError: handleCallError,
   });
   const latestCall = useMutationState({ filters: { mutationKey } }).at(-1);
 
