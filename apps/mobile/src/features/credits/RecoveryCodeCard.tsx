@@ -59,9 +59,9 @@ const styles = StyleSheet.create({
   group: {
     minWidth: '25%',
     paddingHorizontal: 2,
-    fontSize: 17,
+    fontSize: 16,
     lineHeight: 24,
-    letterSpacing: 0.6,
+    letterSpacing: 0.4,
     fontVariant: ['tabular-nums'],
   },
 });

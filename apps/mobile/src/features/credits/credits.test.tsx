@@ -2,8 +2,15 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import type { FakePhone } from '@test/fake-phone';
-import { advanceTime, createOnboardedPhone, launchApp, launchOnboardedApp } from '@test/launch-app';
+import {
+  advanceTime,
+  createOnboardedPhone,
+  launchApp,
+  launchOnboardedApp,
+  TODAY,
+} from '@test/launch-app';
 import { pressControl, setAppState, setOnline } from '@test/user-actions';
+import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
 
 const ENDED_TRIAL = { wallet: { credits: 2, trialDaysLeft: 0 } };
 const PURCHASE_ROUTE = 'POST /v1/purchases';
@@ -155,6 +162,63 @@ describe('Buy credits', () => {
     });
 
     expect(await screen.findByText(/^A purchase couldn’t be confirmed/)).toBeOnTheScreen();
+  });
+});
+
+describe('a refused paid call', () => {
+  async function finishDay(preferences = {}) {
+    const entries = [buildEntry(TODAY, 'Walked by the river.')];
+    await launchOnboardedApp({ ...ENDED_TRIAL, entries, preferences });
+    await pressControl(/^Finish & Coach/);
+  }
+
+  test('opens the buy prompt with the cost and the balance', async () => {
+    await finishDay();
+
+    expect(await screen.findByText('One more credit needed')).toBeOnTheScreen();
+    expect(screen.getByText(/^A session costs 3 credits and you have 2\./)).toBeOnTheScreen();
+  });
+
+  test('leads back to the diary after a purchase', async () => {
+    await finishDay();
+
+    await pressControl('Buy credits');
+    await buySmallPack();
+
+    expect(await screen.findByText('Walked by the river.')).toBeOnTheScreen();
+    expect(screen).toHavePathname('/');
+  });
+
+  test('offers crisis help in the buy prompt', async () => {
+    await finishDay();
+
+    await pressControl('Need help right now?', 'link');
+
+    expect(screen).toHavePathname('/help');
+  });
+
+  test('leads to the AI settings when consent is missing', async () => {
+    await finishDay({ hasAiConsent: false });
+
+    await pressControl('Open AI settings');
+
+    expect(screen).toHavePathname('/settings/ai');
+  });
+});
+
+describe('the trial notice', () => {
+  const NOTICE_PATTERN = /typing stays free/;
+
+  test.each([3, 1])('is on the diary with %i days left', async (trialDaysLeft) => {
+    await launchOnboardedApp({ wallet: { credits: 0, trialDaysLeft } });
+
+    expect(screen.getByText(NOTICE_PATTERN)).toBeOnTheScreen();
+  });
+
+  test.each([4, 0])('is absent with %i days left', async (trialDaysLeft) => {
+    await launchOnboardedApp({ wallet: { credits: 0, trialDaysLeft } });
+
+    expect(screen.queryByText(NOTICE_PATTERN)).toBeNull();
   });
 });
 

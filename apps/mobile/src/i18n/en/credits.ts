@@ -76,16 +76,15 @@ export const credits = {
     purchasing: 'Completing your purchase…',
     credited_one: 'Thank you. You now have {{count}} credit.',
     credited_other: 'Thank you. You now have {{count}} credits.',
-    pending:
-      'This purchase is waiting for approval. Your credits arrive once it’s approved, even if you leave this screen.',
+    pending: 'This purchase is waiting for approval. You can leave, and the credits will follow.',
     cancelled: 'The purchase was cancelled. Nothing was charged.',
     failed:
       'The store couldn’t complete the purchase. If it took a payment, your credits will still arrive.',
     unreachable: 'Sotto couldn’t be reached, so the purchase wasn’t started. Nothing was charged.',
     deferred:
-      'Your payment is safe, but its credits haven’t arrived yet. Sotto keeps trying, so there’s no need to buy again.',
+      'Your payment is safe, and the credits are on their way. There’s no need to buy again.',
     rejected:
-      'A purchase couldn’t be confirmed, so it added no credits. Sotto will check it again. If you were charged, you can ask the store for a refund.',
+      'A purchase couldn’t be confirmed. Sotto will check it again, or you can ask the store for a refund.',
     checkAgain: 'Check again',
   },
   recovery: {
