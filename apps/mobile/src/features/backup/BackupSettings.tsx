@@ -15,7 +15,7 @@ import {
 import { usePreferences, useRuntime } from '@/runtime';
 import { updatePreferences } from '@/storage/settings';
 import { discardBackup, syncBackup } from './backup-sync';
-import { BackupRestoreOffer } from './BackupRestoreOffer';
+import { FoundBackupBanner } from './BackupRestoreOffer';
 import { useHasUnrestoredBackup } from './use-backup-queries';
 
 export function BackupSettings(): ReactElement {
@@ -34,7 +34,7 @@ export function BackupSettings(): ReactElement {
 
   return (
     <>
-      {hasUnrestoredBackup && <BackupRestoreOffer />}
+      {hasUnrestoredBackup && <FoundBackupBanner />}
       <RowGroup>
         <SwitchRow
           icon={isBackupEnabled ? CloudCheck : CloudOff}

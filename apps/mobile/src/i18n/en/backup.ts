@@ -4,6 +4,8 @@ export const backup = {
   offer: {
     link: 'Restore or import a diary',
     found: 'Your diary from before is ready to restore.',
+    restored_one: '{{count}} entry is waiting in your diary.',
+    restored_other: '{{count, number}} entries are waiting in your diary.',
   },
   export: {
     title: 'Take your diary with you',
@@ -134,8 +136,9 @@ export const backup = {
         'The file couldn’t be read, and nothing was changed. Download it to this phone and try again.',
     },
     saveFailed: {
-      title: 'Your diary couldn’t be saved',
-      message: 'Your phone may be full, so nothing was added. Free some space and try again.',
+      title: 'This couldn’t be added',
+      message:
+        'Your phone may be full. What was already here is safe. Free some space and try again.',
     },
     settingsSaveFailed: {
       title: 'Only the last step is left',
