@@ -27,6 +27,7 @@ export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
     return t(day.entryCount === 0 ? 'history.calendar.reflectionOnly' : 'history.unreadableDay');
   }
 
+  const weekday = formatDay(dayKey, 'weekdayShort');
   const captionParts = describeDiaryDay(t, day);
   const labelParts = [
     formatDay(dayKey, 'weekdayDayMonth'),
@@ -41,7 +42,7 @@ export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
     >
       <View style={styles.date}>
         <Text variant="overline" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {formatDay(dayKey, 'weekdayShort')}
+          {weekday}
         </Text>
         <Text variant="headline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {getDayOfMonth(dayKey)}

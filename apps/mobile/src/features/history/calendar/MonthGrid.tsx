@@ -19,21 +19,24 @@ interface MonthGridProps {
 export function MonthGrid({ month, currentDayKey }: MonthGridProps): ReactElement {
   const { formatDay } = useDateFormat();
   const { weekStartsOn } = useServices().system.getLocale();
+  const weekdayInitials = listDayKeys(getWeekRange(currentDayKey, weekStartsOn)).map((dayKey) =>
+    formatDay(dayKey, 'weekdayNarrow'),
+  );
   const daysByKey = new Map(month.days.map((day) => [day.dayKey, day]));
 
   return (
     <Card style={styles.grid}>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
-        {listDayKeys(getWeekRange(currentDayKey, weekStartsOn)).map((dayKey) => (
+        {weekdayInitials.map((initial, column) => (
           <Text
-            key={dayKey}
+            key={column}
             variant="labelTiny"
             color="textMuted"
             isCentered
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.column}
           >
-            {formatDay(dayKey, 'weekdayNarrow')}
+            {initial}
           </Text>
         ))}
       </View>

@@ -51,24 +51,21 @@ interface MonthOptionProps extends OptionProps {
 function MonthOption({ startDayKey, entryCount, ...option }: MonthOptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
+  const fullName = formatDay(startDayKey, 'monthYear');
+  const shortName = formatDay(startDayKey, 'monthShort');
   const entryText =
     entryCount > 0
       ? t('common.entryCount', { count: entryCount })
       : t('history.calendar.noEntries');
 
   return (
-    <OptionCard
-      label={`${formatDay(startDayKey, 'monthYear')}, ${entryText}`}
-      role="radio"
-      style={styles.month}
-      {...option}
-    >
+    <OptionCard label={`${fullName}, ${entryText}`} role="radio" style={styles.month} {...option}>
       <Text
         variant="label"
         color={entryCount > 0 ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {formatDay(startDayKey, 'monthShort')}
+        {shortName}
       </Text>
       <View style={styles.dotSlot}>{entryCount > 0 && <EntryDot />}</View>
     </OptionCard>

@@ -20,7 +20,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   currentDayKey,
 }: SearchResultCardProps): ReactElement {
   const { formatDay, formatClockTime } = useDateFormat();
-  const date = formatDay(entry.dayKey, 'weekdayDayMonth', currentDayKey);
+  const date = formatDay(entry.dayKey, 'dayMonth', currentDayKey);
   const time = formatClockTime(getTimestampClockTime(entry.createdAt));
   const snippet = buildSearchSnippet(entry.text, query);
 

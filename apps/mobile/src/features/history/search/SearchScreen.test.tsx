@@ -46,7 +46,7 @@ describe('search', () => {
 
     const results = await screen.findAllByRole('button', { name: /09:00/ });
     expect(results).toHaveLength(2);
-    expect(results[0]).toHaveAccessibleName('Friday 8 January, 09:00, The river was high.');
+    expect(results[0]).toHaveAccessibleName('8 January, 09:00, The river was high.');
     expect(results[1]).toHaveAccessibleName(/2 June 2025, 09:00, The river was low/);
   });
 
@@ -55,7 +55,7 @@ describe('search', () => {
 
     await searchDiary([entry], 'awake');
 
-    expect(await screen.findByText('00:30 · Saturday 9 January')).toBeOnTheScreen();
+    expect(await screen.findByText('00:30 · 9 January')).toBeOnTheScreen();
   });
 
   test('opens the entry of a result', async () => {
