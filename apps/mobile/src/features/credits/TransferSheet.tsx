@@ -41,6 +41,7 @@ function CodeField({ control, onSubmit }: CodeFieldProps): ReactElement {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         maxLength={MAX_INPUT_LENGTH}
+        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
