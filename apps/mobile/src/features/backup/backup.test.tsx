@@ -32,7 +32,14 @@ async function createOfflinePhoneWithRecording() {
   const phone = await createOnboardedPhone({ entries: [entry] });
   const { store } = await openRuntime(phone);
   const { id, createdAt, lang } = entry;
-  await saveRecording(store, { id, createdAt, lang, purpose: 'entry', recorderUri: null });
+  await saveRecording(store, {
+    id,
+    createdAt,
+    lang,
+    purpose: 'entry',
+    recorderUri: null,
+    requiredCredits: null,
+  });
   phone.audioFiles.fileNames.add(audioPath);
   phone.network.setOnline(false);
   return phone;
