@@ -13,6 +13,7 @@ let backListeners: (() => boolean | null | undefined)[] = [];
 
 beforeEach(() => {
   appStateListeners.clear();
+  AppState.currentState = 'active';
   backListeners = [];
   jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
     if (type === 'change') appStateListeners.add(listener);
@@ -41,6 +42,7 @@ export async function setOnline(phone: FakePhone, isOnline: boolean) {
 }
 
 export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
   await advanceTime(SETTLE_MS);
 }
@@ -49,4 +51,21 @@ export async function setAppState(state: AppStateStatus) {
 export async function pressHardwareBack() {
   act(() => void backListeners.some((listener) => listener()));
   await advanceTime(SETTLE_MS);
+}
+
+export async function typeNote(text: string) {
+  await pressControl('Type');
+  await enterText('Your note', text);
+  await pressControl('Save');
+}
+
+export async function startRecording() {
+  await pressControl('Record an entry');
+  await screen.findByText('Listening');
+}
+
+export async function recordEntry(durationSeconds: number) {
+  await startRecording();
+  await advanceTime(durationSeconds * 1000);
+  await pressControl('Stop');
 }

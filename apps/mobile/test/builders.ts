@@ -1,0 +1,1 @@
+export * from '../../../packages/shared/test/diary-builders';
