@@ -10,7 +10,7 @@ export const history = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     chooseMonth: 'Choose a month',
-    currentMonth: 'Go to this month',
+    currentMonth: 'Back to the current month',
     entries: 'Entries',
     noEntries: 'No entries',
     coached: 'Coached',
