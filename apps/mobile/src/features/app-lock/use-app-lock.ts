@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
@@ -13,6 +13,11 @@ interface AppLockState {
   unlock: () => void;
 }
 
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 function isAppInForeground(): boolean {
   return AppState.currentState !== 'inactive' && AppState.currentState !== 'background';
 }
@@ -23,7 +28,7 @@ export function useAppLock(): AppLockState {
   const { authenticator } = useServices();
   const { isAppLockEnabled } = usePreferences();
   const [isLocked, setIsLocked] = useState(isAppLockEnabled);
-  const [isInForeground, setIsInForeground] = useState(isAppInForeground);
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
   const isPromptDueRef = useRef(isAppLockEnabled);
   const isPromptOpenRef = useRef(false);
 
@@ -48,23 +53,19 @@ export function useAppLock(): AppLockState {
     authentication.mutate();
   }
 
-  function handleForeground(): void {
-    setIsInForeground(true);
-    if (isPromptDueRef.current) unlock();
-  }
-
-  useAppStateListener('active', handleForeground);
-  useAppStateListener('inactive', () => setIsInForeground(false));
   useAppStateListener('background', () => {
-    setIsInForeground(false);
     // Android's passcode screen sends the app to the background. Locking for it would loop.
     if (!isAppLockEnabled || isPromptOpenRef.current) return;
     setIsLocked(true);
     isPromptDueRef.current = true;
   });
 
-  const handleLaunch = useEffectEvent(() => isAppInForeground() && handleForeground());
-  useEffect(() => void handleLaunch(), []);
+  const presentDuePrompt = useEffectEvent(() => {
+    if (isPromptDueRef.current) unlock();
+  });
+  useEffect(() => {
+    if (isLocked && isInForeground) presentDuePrompt();
+  }, [isLocked, isInForeground]);
 
   const { mutate: setPreviewHidden } = useMutation({
     mutationFn: (isHidden: boolean) => authenticator.setAppSwitcherPreviewHidden(isHidden),

@@ -17,36 +17,39 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const colors = useColors();
   const { system } = useServices();
   const { formatWeekday } = useDateFormat();
+  const days = listWeekdays(system.getLocale().weekStartsOn).map((weekday) => ({
+    weekday,
+    name: formatWeekday(weekday, 'weekday'),
+    initial: formatWeekday(weekday, 'weekdayNarrow'),
+    isSelected: weekdays.includes(weekday),
+  }));
 
   return (
     <View style={styles.row}>
-      {listWeekdays(system.getLocale().weekStartsOn).map((weekday) => {
-        const isSelected = weekdays.includes(weekday);
-        return (
-          <Touchable
-            key={weekday}
-            label={formatWeekday(weekday, 'weekday')}
-            role="checkbox"
-            aria-checked={isSelected}
-            hitSlop={SPACING.xs}
-            onPress={() => onChange(toggleWeekday(weekdays, weekday))}
-            style={[
-              styles.day,
-              isSelected
-                ? { backgroundColor: colors.text, borderColor: colors.text }
-                : { backgroundColor: colors.surface, borderColor: colors.border },
-            ]}
+      {days.map(({ weekday, name, initial, isSelected }) => (
+        <Touchable
+          key={weekday}
+          label={name}
+          role="checkbox"
+          aria-checked={isSelected}
+          hitSlop={SPACING.xs}
+          onPress={() => onChange(toggleWeekday(weekdays, weekday))}
+          style={[
+            styles.day,
+            isSelected
+              ? { backgroundColor: colors.text, borderColor: colors.text }
+              : { backgroundColor: colors.surface, borderColor: colors.border },
+          ]}
+        >
+          <Text
+            variant="label"
+            color={isSelected ? 'background' : 'textMuted'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            <Text
-              variant="label"
-              color={isSelected ? 'background' : 'textMuted'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {formatWeekday(weekday, 'weekdayNarrow')}
-            </Text>
-          </Touchable>
-        );
-      })}
+            {initial}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }

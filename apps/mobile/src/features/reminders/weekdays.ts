@@ -26,8 +26,9 @@ export function groupWeekdays(weekdays: Weekday[], weekStartsOn: Weekday): Weekd
     else runs.push([]);
   }
   return runs.flatMap((run) => {
-    const ranges = run.map((weekday) => ({ start: weekday, end: weekday }));
-    if (run.length < MIN_RANGE_LENGTH) return ranges;
-    return [{ start: run[0], end: run[run.length - 1] }];
+    const [start, end] = [run.at(0), run.at(-1)];
+    if (start === undefined || end === undefined) return [];
+    if (run.length >= MIN_RANGE_LENGTH) return [{ start, end }];
+    return run.map((weekday) => ({ start: weekday, end: weekday }));
   });
 }

@@ -39,7 +39,7 @@ export const safety = {
       answer: 'Report this answer',
       review: 'Report this review',
     },
-    message: 'Only the reason is sent. None of your words or the coach’s go with it.',
+    message: 'Sotto sends the reason you choose, and none of your words or the coach’s.',
     reasons: {
       harmful: 'It could cause harm',
       offensive: 'It’s offensive',
