@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
+import { EXPO_OFFLINE_ENVIRONMENT } from './expo-environment';
 import { createDatabaseIfMissing, getDatabaseUrl } from './relay/database';
 
 const RELAY_PORT = process.env.PORT || '8787';
@@ -10,21 +11,13 @@ const EXPO_PORT = process.env.EXPO_PORT || '8081';
 
 const RELAY_ONLY_VARIABLE_PATTERN = /^(AI_|APP_STORE_|GOOGLE_PLAY_|DATABASE_URL$|PORT$|HOST$)/;
 
-/** With these, the Expo CLI starts with no internet connection and no terminal of its own. */
-const EXPO_DEFAULTS = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  BROWSER: 'none',
-};
-
 function buildExpoEnvironment(): NodeJS.ProcessEnv {
   // `concurrently` merges this over its own environment, where `undefined` removes a variable.
   const removedVariables = Object.keys(process.env)
     .filter((name) => RELAY_ONLY_VARIABLE_PATTERN.test(name))
     .map((name) => [name, undefined]);
   return {
-    ...EXPO_DEFAULTS,
+    ...EXPO_OFFLINE_ENVIRONMENT,
     ...process.env,
     ...Object.fromEntries(removedVariables),
     EXPO_PUBLIC_RELAY_PORT: RELAY_PORT,
