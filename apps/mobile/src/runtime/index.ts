@@ -1,6 +1,6 @@
-export * from './all-entries';
 export * from './describe-call-error';
 export * from './open-runtime';
+export { createRecordQuery } from './record-queries';
 export * from './runtime-context';
 export * from './use-app-state';
 export * from './use-current-day-key';

@@ -6,6 +6,7 @@ import {
   type Entry,
 } from '@sotto/shared';
 
+import { createCachedReader } from './cached-reader';
 import { extractDayKey, listKeysInRange } from './day-keys';
 import type { RecordStore } from './record-store';
 
@@ -52,10 +53,20 @@ export function readEntry(store: RecordStore, reference: EntryReference): Promis
 /** Returns the entries of `range`, or all entries, oldest first. */
 export async function readEntries(store: RecordStore, range?: DayRange): Promise<Entry[]> {
   const entries = await store.readMany(listKeysInRange(store, ENTRY_PREFIX, range), entrySchema);
-  return entries.sort((left, right) => {
-    if (left.dayKey !== right.dayKey) return left.dayKey < right.dayKey ? -1 : 1;
-    return compareTimestamps(left.createdAt, right.createdAt);
-  });
+  return entries.sort(compareEntries);
+}
+
+/** Returns every ready entry, oldest first. A later call reads only those that have changed. */
+export const readAllReadyEntries = createCachedReader({
+  prefix: ENTRY_PREFIX,
+  schema: entrySchema,
+  selectValues: (entries) =>
+    entries.filter(({ status }) => status === 'ready').sort(compareEntries),
+});
+
+function compareEntries(left: Entry, right: Entry): number {
+  if (left.dayKey !== right.dayKey) return left.dayKey < right.dayKey ? -1 : 1;
+  return compareTimestamps(left.createdAt, right.createdAt);
 }
 
 export function readDayEntries(store: RecordStore, dayKey: DayKey): Promise<Entry[]> {

@@ -37,6 +37,14 @@ test('returns the other records when one is damaged', async () => {
   expect(await store.readMany(store.listKeys('n:'), z.number())).toEqual([1, 4]);
 });
 
+test('leaves out a damaged record among hundreds', async () => {
+  const keys = Array.from({ length: 300 }, (_, index) => `n:${index}`);
+  const jsonByKey = Object.fromEntries(keys.map((key) => [key, '{"count":1}']));
+  const { store } = await openStore({ ...jsonByKey, 'n:7': '{"count":"text"}' });
+
+  expect(await store.readMany(keys, z.object({ count: z.number() }))).toHaveLength(299);
+});
+
 test('sets a damaged record aside before it writes to its key', async () => {
   const { storage, store } = await openStore({ count: '{"cut' });
 

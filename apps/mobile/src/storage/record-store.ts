@@ -1,10 +1,13 @@
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import type { KeyValueStorage } from '@/services/storage';
 import { KeyIndex } from './key-index';
 
 // Android 11 and earlier bind at most 999 SQL variables per statement.
 export const MAX_BATCH_SIZE = 500;
+
+// A compiled schema parses several times as fast, but compiling costs as much as 100 records.
+const MIN_COMPILED_READ_SIZE = 100;
 
 type ChangeListener = (changedKeys: string[]) => void;
 
@@ -65,18 +68,27 @@ export class RecordStore {
 
   /** Returns the records in the order of `keys`, without the missing and the damaged ones. */
   async readMany<Value>(keys: readonly string[], schema: ZodType<Value>): Promise<Value[]> {
-    const values: Value[] = [];
+    return Array.from((await this.readByKey(keys, schema)).values());
+  }
+
+  /** Like `readMany`, with each record under its key. */
+  async readByKey<Value>(
+    keys: readonly string[],
+    schema: ZodType<Value>,
+  ): Promise<Map<string, Value>> {
+    const recordSchema = keys.length < MIN_COMPILED_READ_SIZE ? schema : z.compile(schema);
+    const valuesByKey = new Map<string, Value>();
     for (const batch of splitIntoBatches(keys)) {
       const jsonByKey = await this.storage.getMany(batch);
       for (const key of batch) {
         const json = jsonByKey[key];
         if (typeof json !== 'string') continue;
-        const value = parseRecord(json, schema);
+        const value = parseRecord(json, recordSchema);
         if (value === undefined) this.damagedJsonByKey.set(key, json);
-        else values.push(value);
+        else valuesByKey.set(key, value);
       }
     }
-    return values;
+    return valuesByKey;
   }
 
   /** Writes at most `MAX_BATCH_SIZE` records in one transaction. */

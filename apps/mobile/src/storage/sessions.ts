@@ -1,5 +1,6 @@
 import { sessionSchema, type DayKey, type DayRange, type Session } from '@sotto/shared';
 
+import { createCachedReader } from './cached-reader';
 import { extractDayKey, listKeysInRange } from './day-keys';
 import type { RecordStore } from './record-store';
 
@@ -24,6 +25,12 @@ export function readSession(store: RecordStore, dayKey: DayKey): Promise<Session
 export function readSessions(store: RecordStore, range?: DayRange): Promise<Session[]> {
   return store.readMany(listKeysInRange(store, SESSION_PREFIX, range), sessionSchema);
 }
+
+/** Returns every session, oldest first. A later call reads only those that have changed. */
+export const readAllSessions = createCachedReader({
+  prefix: SESSION_PREFIX,
+  schema: sessionSchema,
+});
 
 /** Returns the last `sessionCount` sessions before `dayKey`, oldest first. */
 export async function readSessionsBefore(

@@ -1,6 +1,6 @@
 import type { AskRequest, Focus } from '../api';
 import type { DayKey, Weekday } from '../calendar';
-import { hasUnchangedSources, type DiaryRecords } from '../diary';
+import { hasUnchangedSources, type AskMessage, type Entry, type Session } from '../diary';
 import { sortEntriesWithText } from './ask-entry';
 import { listEarlierExchanges } from './earlier-exchanges';
 import { selectAskEntries } from './select-entries';
@@ -10,7 +10,11 @@ export interface AskRequestOptions {
   question: string;
   /** `recent` is for "look across recent days", after `matching` has found nothing. */
   scope: 'matching' | 'recent';
-  records: Pick<DiaryRecords, 'entries' | 'sessions' | 'askMessages'>;
+  records: {
+    entries: readonly Entry[];
+    sessions: readonly Session[];
+    askMessages: readonly AskMessage[];
+  };
   focus: Focus;
   referenceDayKey: DayKey;
   weekStartsOn?: Weekday;

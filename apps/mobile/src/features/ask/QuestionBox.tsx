@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CharacterCounter, IconButton, Text, TextField } from '@/components';
 import { useBalance } from '@/features/credits';
+import { useRuntime } from '@/runtime';
 import { SPACING } from '@/theme';
+import { preloadDiary } from './answer-question';
 
 const MAX_FIELD_HEIGHT = 132;
 
@@ -18,6 +20,7 @@ interface QuestionBoxProps {
 
 export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactElement {
   const { t } = useTranslation();
+  const { store } = useRuntime();
   const isTrialOver = useBalance()?.trialDaysLeft === 0;
   const [text, setText] = useState('');
   const question = text.trim();
@@ -37,6 +40,7 @@ export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactEle
           variant="pill"
           value={text}
           onChangeText={setText}
+          onFocus={() => void preloadDiary(store)}
           multiline
           enterKeyHint="send"
           submitBehavior="submit"

@@ -8,12 +8,14 @@ import {
   type AskMessage,
   type AskRequestOptions,
   type PreparedAskRequest,
-  type Session,
+  type Weekday,
 } from '@sotto/shared';
 
-import { fetchAllEntries, type Runtime } from '@/runtime';
+import type { Runtime } from '@/runtime';
 import { readAskMessagesBefore, saveAnswer } from '@/storage/ask-messages';
-import { readSessions, SESSION_PREFIX } from '@/storage/sessions';
+import { readAllReadyEntries } from '@/storage/entries';
+import type { RecordStore } from '@/storage/record-store';
+import { readAllSessions } from '@/storage/sessions';
 import { readProfile } from '@/storage/settings';
 
 // Holds the exchanges that a follow-up carries, with room for unanswered questions between them.
@@ -52,7 +54,8 @@ export async function answerQuestion(runtime: Runtime, input: AnswerInput): Prom
     createdAt: formatTimestamp(new Date()),
   };
 
-  const prepared = await prepareRequest(runtime, input);
+  const { weekStartsOn } = runtime.services.system.getLocale();
+  const prepared = await readAskRequest(runtime.store, input, weekStartsOn);
   if (prepared) {
     // The saved question's id is the idempotency key, so a retry after a kill is charged once.
     const reply = await runtime.relay.requestAnswer(prepared.request, question.id);
@@ -66,15 +69,16 @@ export async function answerQuestion(runtime: Runtime, input: AnswerInput): Prom
   return answer;
 }
 
-async function prepareRequest(
-  runtime: Runtime,
+/** Returns null when no entry matches. */
+export async function readAskRequest(
+  store: RecordStore,
   { question, scope }: AnswerInput,
+  weekStartsOn: Weekday,
 ): Promise<PreparedAskRequest | null> {
-  const { store, services } = runtime;
   const [profile, entries, sessions, askMessages] = await Promise.all([
     readProfile(store),
-    fetchAllEntries(runtime),
-    fetchAllSessions(runtime),
+    readAllReadyEntries(store),
+    readAllSessions(store),
     readAskMessagesBefore(store, question, CONTEXT_MESSAGE_COUNT),
   ]);
   return buildAskRequest({
@@ -84,15 +88,11 @@ async function prepareRequest(
     focus: buildFocus(profile),
     // "Yesterday" keeps its meaning when the question is retried on a later day.
     referenceDayKey: getTimestampDayKey(question.createdAt),
-    weekStartsOn: services.system.getLocale().weekStartsOn,
+    weekStartsOn,
   });
 }
 
-function fetchAllSessions({ store, queryClient }: Runtime): Promise<Session[]> {
-  return queryClient.fetchQuery({
-    queryKey: ['allSessions'],
-    queryFn: () => readSessions(store),
-    meta: { keyPrefixes: [SESSION_PREFIX] },
-    structuralSharing: false,
-  });
+/** Reads the diary ahead of a question. After a failure, the question reads again and reports it. */
+export async function preloadDiary(store: RecordStore): Promise<void> {
+  await Promise.allSettled([readAllReadyEntries(store), readAllSessions(store)]);
 }

@@ -77,6 +77,20 @@ describe('search', () => {
     expect(await screen.findByText('Across the river.')).toBeOnTheScreen();
   });
 
+  test('keeps the results mounted while an entry is edited', async () => {
+    const entries = [buildEntry('2027-01-07', 'A river.'), buildEntry('2027-01-08', 'The river.')];
+    await searchDiary(entries, 'river');
+    const listHeader = await screen.findByText('2 entries');
+    await pressControl(/The river/);
+    await enterText('Entry text', 'Across the river.');
+    await pressControl('Save changes');
+
+    await pressControl('Back');
+
+    await screen.findByText('Across the river.');
+    expect(screen.getByText('2 entries') === listHeader).toBe(true);
+  });
+
   test('drops an entry that was deleted', async () => {
     const entries = [buildEntry('2027-01-07', 'Rain.'), buildEntry('2027-01-08', 'By the river.')];
     await searchDiary(entries, 'river');

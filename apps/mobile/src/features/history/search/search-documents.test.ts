@@ -19,3 +19,15 @@ test('returns the entries of every slice, newest first', async () => {
 
   expect(documents.map(({ entry }) => entry.id)).toEqual(LONG_DIARY.map(({ id }) => id).reverse());
 });
+
+test('reuses the document of an entry that has not changed', async () => {
+  const entry = buildEntry('2027-01-08', 'By the river.');
+  const [firstDocument] = await prepareSearchDocuments([entry]);
+
+  const [, secondDocument] = await prepareSearchDocuments([
+    entry,
+    buildEntry('2027-01-09', 'Rain.'),
+  ]);
+
+  expect(secondDocument).toBe(firstDocument);
+});

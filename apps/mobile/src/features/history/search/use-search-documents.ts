@@ -1,24 +1,29 @@
 import type { Entry, SearchDocument } from '@sotto/shared';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { useAllEntries } from '@/runtime';
+import { createRecordQuery, useRuntime } from '@/runtime';
+import { ENTRY_PREFIX, readAllReadyEntries } from '@/storage/entries';
 import { prepareSearchDocuments } from './search-documents';
 
 interface SearchDocumentsQuery {
-  /** Undefined while the diary is read again too, so that deleted words are never shown. */
+  /** Undefined after a failed read too, because the previous documents may hold deleted words. */
   documents: SearchDocument<Entry>[] | undefined;
   isError: boolean;
   refetch: () => unknown;
 }
 
 export function useSearchDocuments(): SearchDocumentsQuery {
-  const { data: entries, dataUpdatedAt, isFetching, isError, refetch } = useAllEntries();
-  const { data: documents } = useQuery({
-    // The time of the read stands for `entries`, which are too many to hash.
-    queryKey: ['searchDocuments', dataUpdatedAt],
-    queryFn: entries ? () => prepareSearchDocuments(entries) : skipToken,
+  const { store } = useRuntime();
+  const { data, isError, refetch } = useQuery({
+    ...createRecordQuery(store, {
+      queryKey: ['searchDocuments'],
+      keyPrefixes: [ENTRY_PREFIX],
+      read: async () => prepareSearchDocuments(await readAllReadyEntries(store)),
+    }),
+    // Structural sharing would compare every field of the whole diary after each change.
     structuralSharing: false,
+    // The next visit must not start from documents that have changed since.
     gcTime: 0,
   });
-  return { documents: isFetching || isError ? undefined : documents, isError, refetch };
+  return { documents: isError ? undefined : data, isError, refetch };
 }
