@@ -5,10 +5,12 @@ import { LANGUAGE_CODES, type LanguageCode } from '@sotto/shared';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Catalogue } from './catalogue';
+import type { Catalogue, UninflectedCatalogue } from './catalogue';
+import { de } from './de';
 import { en } from './en';
+import { ja } from './ja';
 
-const CATALOGUES: Partial<Record<LanguageCode, Catalogue>> = { en };
+const CATALOGUES: Partial<Record<LanguageCode, Catalogue | UninflectedCatalogue>> = { en, de, ja };
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<LanguageCode, string> = {

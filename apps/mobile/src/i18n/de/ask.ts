@@ -1,0 +1,42 @@
+import type { Catalogue } from '../catalogue';
+
+export const ask: Catalogue['ask'] = {
+  overline: 'Aus deinen Einträgen',
+  title: 'Fragen',
+  questionLabel: 'Deine Frage',
+  placeholder: 'Frag dein Tagebuch…',
+  send: 'Senden',
+  cost_one: 'Jede Antwort kostet {{count}} Credit.',
+  cost_other: 'Jede Antwort kostet {{count}} Credits.',
+  emptyTitle: 'Dein Tagebuch erinnert sich',
+  emptyMessage:
+    'Frag nach einem Menschen, einem Ort oder einer Zeit. Jede Antwort zeigt, aus welchen Tagen sie stammt.',
+  noEntriesTitle: 'Am Anfang steht ein Eintrag',
+  noEntriesMessage:
+    'Antworten entstehen aus deinen eigenen Worten. Erzähl etwas von heute und frag dann.',
+  goToDiary: 'Zum heutigen Tag',
+  suggestions: {
+    topic: 'Was habe ich über „{{topic}}“ gesagt?',
+    lastWeek: 'Was war letzte Woche wichtig?',
+    lastMonth: 'Was hat mich letzten Monat beschäftigt?',
+    thisWeek: 'Wie war diese Woche bisher?',
+    today: 'Was war mir heute wichtig?',
+    month: 'Was ist im {{month}} passiert?',
+  },
+  waiting: 'Sotto blättert in deinen Tagen…',
+  unanswered: 'Darauf gibt es noch keine Antwort. Ein neuer Versuch wird nicht doppelt berechnet.',
+  noMatch: 'Dazu habe ich in deinen Einträgen nichts gefunden.',
+  noMatchDetail:
+    'Es wurde nichts gesendet oder berechnet. Vielleicht helfen andere Wörter oder ein Datum.',
+  lookAcrossRecent: 'In den letzten Tagen nachsehen',
+  noRecentEntries: 'Es gibt noch keine Einträge zum Nachsehen.',
+  aiLabel: 'Von KI geschrieben. Keine Therapie.',
+  openDay: '{{date}} öffnen',
+  clear: {
+    action: 'Gespräch löschen',
+    title: 'Dieses Gespräch löschen?',
+    message:
+      'Deine Fragen und die Antworten werden endgültig gelöscht. Deine Einträge bleiben, wie sie sind.',
+    confirm: 'Löschen',
+  },
+};

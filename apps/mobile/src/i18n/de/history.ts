@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const history: Catalogue['history'] = {
+  onThisDay: {
+    monthsAgo_one: 'Heute vor {{count}} Monat',
+    monthsAgo_other: 'Heute vor {{count}} Monaten',
+    yearsAgo_one: 'Heute vor {{count}} Jahr',
+    yearsAgo_other: 'Heute vor {{count}} Jahren',
+  },
+  calendar: {
+    title: 'Frühere Tage',
+    previousMonth: 'Vorheriger Monat',
+    nextMonth: 'Nächster Monat',
+    chooseMonth: 'Monat auswählen',
+    currentMonth: 'Zurück zum aktuellen Monat',
+    entries: 'Einträge',
+    noEntries: 'Keine Einträge',
+    coached: 'Mit Reflexion',
+    emptyTitle: 'Ein stiller Monat',
+    emptyMessage: 'Im {{month}} gibt es keine Einträge.',
+    emptyCurrentTitle: 'Noch nichts in diesem Monat',
+    emptyCurrentMessage: 'Jeder Tag, an dem du sprichst oder schreibst, erscheint hier.',
+    goToToday: 'Zum heutigen Tag',
+    recordingOnly_one: 'Eine Aufnahme, die noch kein Text ist.',
+    recordingOnly_other: 'Aufnahmen, die noch kein Text sind.',
+    reflectionOnly: 'Die Einträge sind weg, die Reflexion ist noch da.',
+  },
+  search: {
+    label: 'Einträge durchsuchen',
+    placeholder: 'Suchen',
+    clear: 'Suche leeren',
+    initialTitle: 'Finde einen Moment',
+    initialMessage:
+      'Probier einen Namen, einen Ort oder ein Gefühl. Die Suche ist kostenlos und bleibt auf diesem Handy.',
+    emptyDiaryTitle: 'Noch nichts zu durchsuchen',
+    emptyDiaryMessage: 'Sobald du gesprochen oder geschrieben hast, findest du deine Worte hier.',
+    noResultsTitle: 'Nichts gefunden',
+    noResultsMessage: 'Prüf die Schreibweise oder versuch es mit weniger Wörtern.',
+    moreResults_one: 'Mehr als {{count}} Eintrag',
+    moreResults_other: 'Mehr als {{count}} Einträge',
+  },
+  phrase: {
+    overline: 'Worte, die wiederkehren',
+    title: '„{{phrase}}“',
+    dayCount_one: 'Das hast du an {{count}} Tag gesagt.',
+    dayCount_other: 'Das hast du an {{count}} Tagen gesagt.',
+    changed: 'Der Eintrag wurde inzwischen geändert oder gelöscht.',
+  },
+  unreadableDay: 'Dieser Tag ließ sich gerade nicht lesen.',
+};

@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const reviews: Catalogue['reviews'] = {
+  overline: 'Mit etwas Abstand',
+  title: 'Rückblicke',
+  listTitle: 'Deine Rückblicke',
+  emptyTitle: 'Der rote Faden deiner Tage',
+  emptyMessage:
+    'Erzähl an drei Tagen einer Woche. Wenn sie vorbei ist, kann Sotto die Fäden verbinden.',
+  goToDiary: 'Zum heutigen Tag',
+  week: {
+    label: 'Woche',
+    title: 'Wochenrückblick',
+    last: 'Letzte Woche',
+    ready: 'Letzte Woche ist bereit',
+    waiting: 'Deine Woche wird gelesen…',
+    open: 'Wochenrückblick, {{period}}',
+  },
+  month: {
+    label: 'Monat',
+    title: 'Monatsrückblick',
+    last: 'Letzter Monat',
+    ready: 'Letzter Monat ist bereit',
+    waiting: 'Dein Monat wird gelesen…',
+    open: 'Monatsrückblick, {{period}}',
+  },
+  sessionCount_one: '{{count}} Reflexion',
+  sessionCount_other: '{{count}} Reflexionen',
+  activity: '{{days}} · {{sessions}}',
+  missingDays_one: 'Für einen Rückblick fehlt noch {{count}} Tag mit Einträgen.',
+  missingDays_other: 'Für einen Rückblick fehlen noch {{count}} Tage mit Einträgen.',
+  missingSessions_one: 'Auch {{count}} weitere Reflexion würde reichen.',
+  missingSessions_other: 'Auch {{count}} weitere Reflexionen würden reichen.',
+  finishDay: '{{date}} abschließen',
+  generate: 'Erstellen',
+  waitingMessage: 'Du musst hier nicht warten. Den Rückblick findest du dann in deiner Liste.',
+  unwritten: 'Dieser Rückblick ist noch nicht geschrieben',
+  chartDay_one: '{{date}}, {{count}} Eintrag',
+  chartDay_other: '{{date}}, {{count}} Einträge',
+  regenerate: {
+    action: 'Neu erstellen',
+    title: 'Diesen Rückblick neu erstellen?',
+    message: 'Der neue Rückblick ersetzt diesen und liest deine Einträge so, wie sie jetzt sind.',
+  },
+  delete: {
+    action: 'Rückblick löschen',
+    title: 'Diesen Rückblick löschen?',
+    message: 'Er wird endgültig gelöscht. Deine Einträge und Reflexionen bleiben, wie sie sind.',
+  },
+};

@@ -1,0 +1,26 @@
+import type { UninflectedCatalogue } from '../catalogue';
+
+export const coaching: UninflectedCatalogue['coaching'] = {
+  finish: '終えて振り返る',
+  coachAgain: 'また振り返る',
+  title: '一日の振り返り',
+  ready: '振り返りができました',
+  waitingTitle: 'あなたの一日を読んでいます…',
+  waitingMessage: 'この画面を離れても大丈夫です。振り返りは日記に届きます。',
+  failedTitle: '振り返りはまだありません',
+  try: 'やってみる',
+  notice: '目を向ける',
+  phrase_other: '「{{phrase}}」 · {{count}}日',
+  newEntries_other: 'その後の新しい記録{{count}}件',
+  tryFromYesterday: '昨日の「やってみる」',
+  tryFromWeekday: '{{weekday}}の「やってみる」',
+  againTitle: 'この日をもう一度振り返りますか？',
+  againMessage: '今の振り返りは、新しいものに置き換わります。',
+  pendingTitle_other: '{{count}}件の録音がまだ文字になっていません',
+  pendingMessage: 'コーチが読むのは文字だけです。文字になっていない録音は含まれません。',
+  finishAnyway: 'このまま終える',
+  nothingReady: 'この日の記録はまだ文字になっていないため、読めるものがありません。',
+  deleteAction: '振り返りを削除',
+  deleteTitle: 'この振り返りを削除しますか？',
+  deleteMessage: '記録は残るので、この日をもう一度振り返ることもできます。',
+};

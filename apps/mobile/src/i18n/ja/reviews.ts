@@ -1,0 +1,45 @@
+import type { UninflectedCatalogue } from '../catalogue';
+
+export const reviews: UninflectedCatalogue['reviews'] = {
+  overline: '少し離れて眺める',
+  title: 'まとめ',
+  listTitle: 'これまでのまとめ',
+  emptyTitle: '日々のつながりを見つける',
+  emptyMessage: '1週間のうち3日、話してみてください。週が終わると、Sottoがひとつにまとめられます。',
+  goToDiary: '今日の日記へ',
+  week: {
+    label: '週',
+    title: '週のまとめ',
+    last: '先週',
+    ready: '先週のまとめを作れます',
+    waiting: 'あなたの1週間を読んでいます…',
+    open: '週のまとめ、{{period}}',
+  },
+  month: {
+    label: '月',
+    title: '月のまとめ',
+    last: '先月',
+    ready: '先月のまとめを作れます',
+    waiting: 'あなたの1か月を読んでいます…',
+    open: '月のまとめ、{{period}}',
+  },
+  sessionCount_other: '振り返り{{count}}回',
+  activity: '{{days}} · {{sessions}}',
+  missingDays_other: 'まとめには、記録のある日があと{{count}}日必要です。',
+  missingSessions_other: 'または、振り返りがあと{{count}}回あれば作れます。',
+  finishDay: '{{date}}を振り返る',
+  generate: '作成',
+  waitingMessage: 'この画面を離れても大丈夫です。まとめは一覧に届きます。',
+  unwritten: 'このまとめはまだ作成されていません',
+  chartDay_other: '{{date}}、記録{{count}}件',
+  regenerate: {
+    action: '作り直す',
+    title: 'このまとめを作り直しますか？',
+    message: '現在の記録をもとに新しいまとめを作り、これと置き換えます。',
+  },
+  delete: {
+    action: 'まとめを削除',
+    title: 'このまとめを削除しますか？',
+    message: 'まとめは完全に削除されます。記録と振り返りはそのまま残ります。',
+  },
+};

@@ -1,0 +1,72 @@
+import type { UninflectedCatalogue } from '../catalogue';
+
+export const safety: UninflectedCatalogue['safety'] = {
+  aiLabel: 'あなたの言葉をもとにAIが書きました。治療ではありません。',
+  helpLink: '今すぐ助けが必要ですか？',
+  disclaimer:
+    'Sottoは振り返りとコーチングのためのアプリで、治療や医学的な助言ではありません。危険を感じるほどつらいときは、地域の救急や専門の相談窓口に連絡してください。',
+  callLine: '{{phoneNumber}}に電話 · {{country}}',
+  callNumber: '{{phoneNumber}}に電話',
+  callFailed: '発信できなかったときは、お近くの電話から{{phoneNumber}}にかけてください。',
+  openDirectory: '近くの相談窓口を探す',
+  directoryFailed: 'ページが開かなかったときは、ブラウザで{{address}}を開いてください。',
+  limitedHours:
+    'この窓口は24時間対応ではありません。つながらないときは、{{emergencyNumber}}に電話してください。',
+  notice: {
+    title: 'ひとりで抱えなくていいんです',
+    message:
+      '話してくださった中に、とてもつらそうな言葉がありました。Sottoは治療の代わりにはなれません。どうか、地域の救急や専門の相談窓口に連絡してください。',
+    otherHelp: 'ほかの国や相談窓口',
+    chooseCountry: '今いる国を選ぶ',
+  },
+  help: {
+    title: 'つらいときの相談先',
+    heading: '今、誰かに話してみませんか',
+    subtitle: 'うまく話せなくても、緊急でなくても大丈夫です。',
+    country: '国',
+    deviceCountry: '端末の設定と同じ',
+    otherCountry: 'その他の国・地域',
+    lineTitle: '電話相談',
+    alwaysOpen: '昼も夜も相談を受け付けています。',
+    emergencyTitle: '今、危険が迫っているとき',
+    emergencyMessage: 'あなたや誰かの身に危険があるときは、緊急通報をしてください。',
+    localEmergencyMessage:
+      'あなたや誰かの身に危険があるときは、現地の緊急通報番号に電話してください。',
+    directoryTitle: '世界の相談窓口',
+    directoryMessage: 'Find A Helplineでは、電話、SMS、チャットで相談できる窓口を国別に探せます。',
+  },
+  report: {
+    action: '報告',
+    titles: { session: 'この振り返りを報告', answer: 'この回答を報告', review: 'このまとめを報告' },
+    message: '送信されるのは選んだ理由だけです。あなたやコーチの言葉は送信されません。',
+    reasons: {
+      harmful: '害を及ぼすおそれがある',
+      offensive: '不快な内容がある',
+      inaccurate: '間違いがある',
+      unhelpful: '役に立たない',
+    },
+    send: '報告を送信',
+    sent: 'ありがとうございます。報告を送信しました。',
+    failed: '報告を送信できませんでした。少ししてからお試しください。',
+  },
+  countries: {
+    AT: 'オーストリア',
+    AU: 'オーストラリア',
+    BR: 'ブラジル',
+    CA: 'カナダ',
+    CH: 'スイス',
+    DE: 'ドイツ',
+    ES: 'スペイン',
+    FR: 'フランス',
+    GB: 'イギリス',
+    IE: 'アイルランド',
+    IN: 'インド',
+    IT: 'イタリア',
+    JP: '日本',
+    MX: 'メキシコ',
+    NL: 'オランダ',
+    NZ: 'ニュージーランド',
+    PT: 'ポルトガル',
+    US: 'アメリカ',
+  },
+};
