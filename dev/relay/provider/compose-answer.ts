@@ -1,6 +1,6 @@
 import { foldText, type AskReply, type AskRequest, type LanguageCode } from '@sotto/shared';
 
-import { PHRASEBOOKS } from './phrasebooks';
+import { REPLY_TEMPLATES } from './templates';
 import {
   findTopics,
   formatDay,
@@ -25,12 +25,12 @@ const PROPER_NOUN_PATTERN = / \p{Lu}\p{Ll}{2}|\p{Script=Katakana}{3}/u;
 export function composeAnswer(request: AskRequest): Pick<AskReply, 'answer' | 'citedDayKeys'> {
   const { entries, referenceDayKey } = request;
   const { lang } = request.focus;
-  const { ask, citations } = PHRASEBOOKS[lang];
+  const { ask, citations } = REPLY_TEMPLATES[lang];
   const monthPattern = buildMonthPattern(lang);
   const question = request.question.replace(monthPattern, '');
 
   const scoreRelevance = createRelevanceScorer(question, lang);
-  const ranked = entries
+  const rankedSentences = entries
     .flatMap(({ dayKey, text }) =>
       splitSentences(text).map((sentence) => ({
         dayKey,
@@ -40,14 +40,14 @@ export function composeAnswer(request: AskRequest): Pick<AskReply, 'answer' | 'c
       })),
     )
     .sort((left, right) => right.relevance - left.relevance || right.salience - left.salience);
-  const bestRelevance = ranked[0]?.relevance ?? 0;
-  const cited = ranked
+  const bestRelevance = rankedSentences[0]?.relevance ?? 0;
+  const citedSentences = rankedSentences
     .filter(({ relevance }) => relevance >= bestRelevance * MIN_RELEVANCE_RATIO)
     .filter(isFirstOfDay)
     .slice(0, citations.length)
     .sort((left, right) => left.dayKey.localeCompare(right.dayKey));
 
-  const evidence = cited.map(({ dayKey, sentence }, index) => {
+  const evidence = citedSentences.map(({ dayKey, sentence }, index) => {
     const quote =
       sentence.length <= MAX_WHOLE_SENTENCE_LENGTH ? sentence : shortenToQuote(sentence);
     return citations[index]?.(formatDay(dayKey, referenceDayKey, lang), quote);
@@ -55,13 +55,13 @@ export function composeAnswer(request: AskRequest): Pick<AskReply, 'answer' | 'c
   const isUnanswered = bestRelevance === 0 && listKeywords(question, lang).length > 0;
   return {
     answer: joinParagraphs([[isUnanswered ? ask.noMatch : ask.match, ...evidence]], lang),
-    citedDayKeys: cited.map(({ dayKey }) => dayKey),
+    citedDayKeys: citedSentences.map(({ dayKey }) => dayKey),
   };
 }
 
 /** Scores shared names and keywords, a place name if the question asks where, and shared topics. */
 function createRelevanceScorer(question: string, lang: LanguageCode): (sentence: string) => number {
-  const { wherePattern, placeNamePattern } = PHRASEBOOKS[lang].ask;
+  const { wherePattern, placeNamePattern } = REPLY_TEMPLATES[lang].ask;
   const keywords = listKeywords(question, lang);
   const topics = findTopics(question, lang);
   const isAskingWhere = wherePattern.test(question);
@@ -81,7 +81,7 @@ function createRelevanceScorer(question: string, lang: LanguageCode): (sentence:
 }
 
 function listKeywords(question: string, lang: LanguageCode): string[] {
-  const ignoredWords = foldText(PHRASEBOOKS[lang].ask.ignoredWords).split(' ');
+  const ignoredWords = foldText(REPLY_TEMPLATES[lang].ask.ignoredWords).split(' ');
   return splitWords(question).filter((word) => {
     const foldedWord = foldText(word);
     // Short words, and Japanese words in hiragana alone, are mostly grammar.

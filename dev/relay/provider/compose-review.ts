@@ -1,6 +1,6 @@
 import type { DayKey, ReviewReply, ReviewRequest } from '@sotto/shared';
 
-import { PHRASEBOOKS } from './phrasebooks';
+import { REPLY_TEMPLATES } from './templates';
 import { formatDay, isFirstOfDay, joinParagraphs, listQuotes, scoreSalience } from './text';
 
 const MAX_THEME_COUNT = 3;
@@ -12,7 +12,7 @@ interface DatedQuote {
 
 export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' | 'themes'> {
   const { focus, kind, days, periodEnd } = request;
-  const { review, skills, topics, citations } = PHRASEBOOKS[focus.lang];
+  const { review, skills, topics, citations } = REPLY_TEMPLATES[focus.lang];
   const quotes = days
     .flatMap(({ dayKey, text, summary }) =>
       listQuotes([text || (summary ?? '')]).map((quote) => ({ dayKey, quote })),
@@ -21,34 +21,34 @@ export function composeReview(request: ReviewRequest): Pick<ReviewReply, 'text' 
       (left, right) =>
         scoreSalience(right.quote, focus.lang) - scoreSalience(left.quote, focus.lang),
     );
-  const threads = topics
+  const themeGroups = topics
     .map(({ theme, pattern }) => ({
       theme,
       quotes: quotes.filter(({ quote }) => pattern.test(quote)),
     }))
-    .filter((thread) => thread.quotes.length > 0)
+    .filter((group) => group.quotes.length > 0)
     .sort((left, right) => countDays(right.quotes) - countDays(left.quotes))
     .slice(0, MAX_THEME_COUNT);
-  const [mainThread = { theme: review.defaultTheme, quotes }, ...otherThreads] = threads;
+  const [mainGroup = { theme: review.defaultTheme, quotes }, ...otherGroups] = themeGroups;
 
-  const [firstQuote, lastQuote] = mainThread.quotes
+  const [firstQuote, lastQuote] = mainGroup.quotes
     .filter(isFirstOfDay)
     .slice(0, 2)
     .sort((left, right) => left.dayKey.localeCompare(right.dayKey));
-  const otherQuote = [...otherThreads.flatMap((thread) => thread.quotes), ...quotes].find(
+  const otherQuote = [...otherGroups.flatMap((group) => group.quotes), ...quotes].find(
     ({ dayKey }) => dayKey !== firstQuote?.dayKey && dayKey !== lastQuote?.dayKey,
   );
   const citeQuote = (item: DatedQuote | undefined, index: number): string | undefined =>
     item && citations[index]?.(formatDay(item.dayKey, periodEnd, focus.lang), item.quote);
 
   const paragraphs = [
-    [review.open[kind], citeQuote(firstQuote, 0), citeQuote(lastQuote, 1)],
+    [review.opening[kind], citeQuote(firstQuote, 0), citeQuote(lastQuote, 1)],
     otherQuote ? [review.contrast, citeQuote(otherQuote, 0)] : [],
-    [review.close[kind], skills[focus.skill].question],
+    [review.closing[kind], skills[focus.skill].question],
   ];
   return {
     text: joinParagraphs(paragraphs, focus.lang),
-    themes: [mainThread, ...otherThreads].map(({ theme }) => theme),
+    themes: [mainGroup, ...otherGroups].map(({ theme }) => theme),
   };
 }
 

@@ -1,12 +1,12 @@
 import { foldText, type CoachReply, type CoachRequest } from '@sotto/shared';
 
-import { PHRASEBOOKS } from './phrasebooks';
+import { REPLY_TEMPLATES } from './templates';
 import { findTopics, joinParagraphs, listQuotes, scoreSalience } from './text';
 
 type SessionText = Omit<CoachReply, 'isCrisis' | 'creditsCharged'>;
 
 export function composeSession({ focus, entries, recurringPhrases }: CoachRequest): SessionText {
-  const { session, skills } = PHRASEBOOKS[focus.lang];
+  const { session, skills } = REPLY_TEMPLATES[focus.lang];
   const { question, tryItem, noticeItem } = skills[focus.skill];
   const texts = entries.map(({ text }) => text);
   const [phrase] = recurringPhrases;
@@ -22,20 +22,20 @@ export function composeSession({ focus, entries, recurringPhrases }: CoachReques
   const quotes = [firstQuote, secondQuote, isPhraseExact ? phrase.text : undefined];
 
   const firstParagraph = [
-    session.open(firstQuote),
-    phrase ? session.nameRepeat(phrase.text, phrase.dayKeys.length) : session.dwell,
+    session.formatOpening(firstQuote),
+    phrase ? session.formatRecurrence(phrase.text, phrase.dayKeys.length) : session.elaboration,
   ];
-  const secondParagraph = [secondQuote && session.connect(secondQuote), question];
+  const secondParagraph = [secondQuote && session.formatConnection(secondQuote), question];
   return {
     reflection: joinParagraphs([firstParagraph, secondParagraph], focus.lang),
     tryItem,
     noticeItem,
     quotes: [...new Set(quotes)].filter((quote) => quote !== undefined),
-    summary: session.summarize(firstQuote),
+    summary: session.formatSummary(firstQuote),
     topics: findTopics(texts.join('\n'), focus.lang).map(({ keyword }) => keyword),
   };
 }
 
 export function composeCrisisSession({ focus }: CoachRequest): SessionText {
-  return { ...PHRASEBOOKS[focus.lang].crisis, quotes: [], topics: [] };
+  return { ...REPLY_TEMPLATES[focus.lang].crisis, quotes: [], topics: [] };
 }

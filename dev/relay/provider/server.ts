@@ -15,7 +15,7 @@ import { z } from 'zod';
 import { composeAnswer } from './compose-answer';
 import { composeReview } from './compose-review';
 import { composeCrisisSession, composeSession } from './compose-session';
-import { PHRASEBOOKS } from './phrasebooks';
+import { REPLY_TEMPLATES } from './templates';
 
 export const SCENARIOS = [
   'success',
@@ -27,6 +27,8 @@ export const SCENARIOS = [
   'crisis',
 ] as const;
 type Scenario = (typeof SCENARIOS)[number];
+
+const SLOW_SCENARIO_DELAY_MS = 8000;
 
 export interface StandInProvider {
   /** Accepts more hooks until `start` is called. */
@@ -45,7 +47,7 @@ const completionRequestSchema = z.object({
 });
 
 /** An OpenAI-compatible API that composes its replies from the request, with no model. */
-export function createStandInProvider(slowDelayMs = 8000): StandInProvider {
+export function createStandInProvider(): StandInProvider {
   const server = fastify({ forceCloseConnections: true });
   let scenario: Scenario = 'success';
   const transcriptCounts = new Map<string, number>();
@@ -56,7 +58,7 @@ export function createStandInProvider(slowDelayMs = 8000): StandInProvider {
   });
 
   server.addHook('preHandler', async (_request, reply) => {
-    if (scenario === 'slow') await setTimeout(slowDelayMs, undefined, { ref: false });
+    if (scenario === 'slow') await setTimeout(SLOW_SCENARIO_DELAY_MS, undefined, { ref: false });
     if (scenario === 'serverError') {
       return reply.status(500).send({ error: { message: 'Server error', code: 'server_error' } });
     }
@@ -71,7 +73,7 @@ export function createStandInProvider(slowDelayMs = 8000): StandInProvider {
     // A transcription model has no way to refuse other than an empty transcript.
     if (scenario === 'refusal') return { text: '' };
     const { language } = z.object({ language: languageCodeSchema }).parse(request.body);
-    const { transcripts } = PHRASEBOOKS[language];
+    const { transcripts } = REPLY_TEMPLATES[language];
     const transcriptCount = transcriptCounts.get(language) ?? 0;
     transcriptCounts.set(language, transcriptCount + 1);
     return { text: transcripts[transcriptCount % transcripts.length] };

@@ -1,7 +1,7 @@
 import type { DayKey, LanguageCode } from '@sotto/shared';
 
-import { PHRASEBOOKS } from './phrasebooks';
-import type { Topic } from './phrasebooks/phrasebook';
+import { REPLY_TEMPLATES } from './templates';
+import type { Topic } from './templates/reply-templates';
 
 const SENTENCE_SEGMENTER = new Intl.Segmenter('en', { granularity: 'sentence' });
 const WORD_SEGMENTER = new Intl.Segmenter('en', { granularity: 'word' });
@@ -49,7 +49,7 @@ function hasQuoteLength(text: string): boolean {
 
 /** Between 0 and 1: how well `sentence` would stand for its day. */
 export function scoreSalience(sentence: string, lang: LanguageCode): number {
-  const isReflective = PHRASEBOOKS[lang].reflectivePattern.test(sentence);
+  const isReflective = REPLY_TEMPLATES[lang].reflectivePattern.test(sentence);
   const hasTopic = findTopics(sentence, lang).length > 0;
   const wordCount = splitWords(sentence).length;
   const lengthScore = wordCount <= MAX_QUOTE_WORD_COUNT ? wordCount / MAX_QUOTE_WORD_COUNT : 0;
@@ -57,7 +57,7 @@ export function scoreSalience(sentence: string, lang: LanguageCode): number {
 }
 
 export function findTopics(text: string, lang: LanguageCode): Topic[] {
-  return PHRASEBOOKS[lang].topics.filter(({ pattern }) => pattern.test(text));
+  return REPLY_TEMPLATES[lang].topics.filter(({ pattern }) => pattern.test(text));
 }
 
 /** A predicate for `filter` that keeps one item of each day. */

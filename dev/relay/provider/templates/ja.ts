@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const ja: Phrasebook = {
+export const ja: ReplyTemplates = {
   transcripts: [
     '予定も見ないうちに、また引き受けてしまった。今日静かだったのは散歩の時間だけ。それも危うくやめるところだった。',
     '久しぶりに机を離れてお昼を食べた。あの窓際が好きだったことを忘れていた。',
@@ -13,13 +13,13 @@ export const ja: Phrasebook = {
   ],
   reflectivePattern: /思[っうい]|感じ|気づ|たい|好き/,
   session: {
-    open: (quote) => `今日は「${quote}」という言葉が心に残ります。`,
-    dwell: '短いひと言ですが、一日の多くがそこに入っているようです。',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `今日は「${quote}」という言葉が心に残ります。`,
+    elaboration: '短いひと言ですが、一日の多くがそこに入っているようです。',
+    formatRecurrence: (phrase, dayCount) =>
       `「${phrase}」という言葉が出てきた日は、これで${dayCount}日になります。ふと浮かんだだけの思いではないのかもしれません。`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `「${quote}」とも話していました。二つを並べると、日々を占めているものと、大切にしたいものが見えてきそうです。`,
-    summarize: (quote) => `「${quote}」が中心にあった一日。`,
+    formatSummary: (quote) => `「${quote}」が中心にあった一日。`,
   },
   crisis: {
     reflection:
@@ -81,12 +81,12 @@ export const ja: Phrasebook = {
     placeNamePattern: /[\p{Script=Katakana}ー\p{Script=Han}]{2}[にへ](行|着|来)/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'この一週間には、ひときわ目立つ一本の糸が通っています。',
       month: '少し離れて眺めると、この一か月は同じ話題に何度も戻っています。',
     },
     contrast: 'その隣には、もっと静かな流れもありました。',
-    close: {
+    closing: {
       week: '新しい週の前に、答えを出しておく必要はありません。',
       month:
         '変わったのは日々そのものより、そこで気づくことのほうかもしれません。来月に向けて、問いを一つ。',

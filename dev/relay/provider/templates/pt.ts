@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const pt: Phrasebook = {
+export const pt: ReplyTemplates = {
   transcripts: [
     'Disse sim de novo antes mesmo de olhar a minha semana. O único momento calmo foi a caminhada, e quase não fui.',
     'Hoje almocei longe da mesa de trabalho. Tinha esquecido como gosto daquela janela.',
@@ -13,13 +13,13 @@ export const pt: Phrasebook = {
   ],
   reflectivePattern: /senti|sinto|quero|acho que|gosto|saudade/i,
   session: {
-    open: (quote) => `Uma frase se destaca hoje: “${quote}”.`,
-    dwell: 'Leva um instante para dizer e parece guardar boa parte do dia.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `Uma frase se destaca hoje: “${quote}”.`,
+    elaboration: 'Leva um instante para dizer e parece guardar boa parte do dia.',
+    formatRecurrence: (phrase, dayCount) =>
       `As palavras “${phrase}” já apareceram em ${dayCount} dias diferentes, então talvez não sejam só um pensamento passageiro.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `Você também disse “${quote}”. Lado a lado, as duas frases talvez mostrem o que ocupa os seus dias e para o que você quer abrir espaço.`,
-    summarize: (quote) => `O dia girou em torno de “${quote}”.`,
+    formatSummary: (quote) => `O dia girou em torno de “${quote}”.`,
   },
   crisis: {
     reflection:
@@ -79,12 +79,12 @@ export const pt: Phrasebook = {
     placeNamePattern: /\b(em|a|para|no|na) \p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'Um fio atravessa esta semana mais do que qualquer outro.',
       month: 'Visto de longe, o mês volta sempre ao mesmo assunto.',
     },
     contrast: 'Outra coisa correu ao lado, mais baixinho.',
-    close: {
+    closing: {
       week: 'Nada disso precisa estar resolvido antes da nova semana.',
       month:
         'Talvez os dias tenham mudado menos do que aquilo que você nota neles. Uma pergunta para o próximo mês.',

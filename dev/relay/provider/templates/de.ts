@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const de: Phrasebook = {
+export const de: ReplyTemplates = {
   transcripts: [
     'Ich habe schon wieder Ja gesagt, ohne in meinen Kalender zu schauen. Der einzige ruhige Moment war der Spaziergang, und fast hätte ich ihn ausgelassen.',
     'Heute habe ich mal nicht am Schreibtisch gegessen. Ich hatte vergessen, wie gern ich an diesem Fenster sitze.',
@@ -13,13 +13,13 @@ export const de: Phrasebook = {
   ],
   reflectivePattern: /fühl|ich (will|möchte|glaube|merke)|gemerkt|\bgern/i,
   session: {
-    open: (quote) => `Ein Satz fällt heute auf: „${quote}“.`,
-    dwell: 'Das ist schnell gesagt und scheint doch viel von diesem Tag zu enthalten.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `Ein Satz fällt heute auf: „${quote}“.`,
+    elaboration: 'Das ist schnell gesagt und scheint doch viel von diesem Tag zu enthalten.',
+    formatRecurrence: (phrase, dayCount) =>
       `Die Worte „${phrase}“ kamen inzwischen an ${dayCount} verschiedenen Tagen vor, vielleicht ist das also mehr als ein flüchtiger Gedanke.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `Du hast auch gesagt: „${quote}“. Nebeneinander zeigen die beiden Sätze vielleicht, was deine Tage füllt und wofür du Platz haben möchtest.`,
-    summarize: (quote) => `Im Mittelpunkt des Tages stand: „${quote}“.`,
+    formatSummary: (quote) => `Im Mittelpunkt des Tages stand: „${quote}“.`,
   },
   crisis: {
     reflection:
@@ -82,12 +82,12 @@ export const de: Phrasebook = {
     placeNamePattern: /\b(in|nach) (?!Hause)\p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'Ein Faden zieht sich deutlicher durch diese Woche als jeder andere.',
       month: 'Mit etwas Abstand betrachtet, kehrt der Monat immer wieder zu einem Thema zurück.',
     },
     contrast: 'Daneben lief noch etwas anderes mit, leiser.',
-    close: {
+    closing: {
       week: 'Nichts davon muss geklärt sein, bevor die neue Woche beginnt.',
       month:
         'Verändert haben sich vielleicht weniger die Tage als das, was du in ihnen bemerkst. Eine Frage für den nächsten Monat.',

@@ -9,18 +9,18 @@ export interface Topic {
 }
 
 /** The model-written sentences from which the stand-in provider composes one language's replies. */
-export interface Phrasebook {
+export interface ReplyTemplates {
   transcripts: string[];
   /** The first, second and third citation of a paragraph. */
   citations: ((date: string, quote: string) => string)[];
   /** Marks a sentence about the speaker's own feelings or wishes. */
   reflectivePattern: RegExp;
   session: {
-    open(quote: string): string;
-    dwell: string;
-    nameRepeat(phrase: string, dayCount: number): string;
-    connect(quote: string): string;
-    summarize(quote: string): string;
+    formatOpening(quote: string): string;
+    elaboration: string;
+    formatRecurrence(phrase: string, dayCount: number): string;
+    formatConnection(quote: string): string;
+    formatSummary(quote: string): string;
   };
   crisis: { reflection: string; tryItem: string; noticeItem: string; summary: string };
   skills: Record<Skill, { question: string; tryItem: string; noticeItem: string }>;
@@ -34,9 +34,9 @@ export interface Phrasebook {
     placeNamePattern: RegExp;
   };
   review: {
-    open: Record<ReviewRequest['kind'], string>;
+    opening: Record<ReviewRequest['kind'], string>;
     contrast: string;
-    close: Record<ReviewRequest['kind'], string>;
+    closing: Record<ReviewRequest['kind'], string>;
     defaultTheme: string;
   };
   topics: Topic[];

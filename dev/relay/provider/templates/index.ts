@@ -6,7 +6,7 @@ import { es } from './es';
 import { fr } from './fr';
 import { it } from './it';
 import { ja } from './ja';
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 import { pt } from './pt';
 
-export const PHRASEBOOKS: Record<LanguageCode, Phrasebook> = { en, es, fr, de, pt, it, ja };
+export const REPLY_TEMPLATES: Record<LanguageCode, ReplyTemplates> = { en, es, fr, de, pt, it, ja };

@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const fr: Phrasebook = {
+export const fr: ReplyTemplates = {
   transcripts: [
     'J’ai encore dit oui avant même de regarder ma semaine. Le seul moment calme a été la promenade, et j’ai failli m’en passer.',
     'Pour une fois, j’ai déjeuné loin de mon bureau. J’avais oublié combien j’aime cette fenêtre.',
@@ -13,13 +13,13 @@ export const fr: Phrasebook = {
   ],
   reflectivePattern: /je me sens|senti|je veux|je crois|j’aime|envie/i,
   session: {
-    open: (quote) => `Une phrase ressort aujourd’hui\u00a0: «\u00a0${quote}\u00a0».`,
-    dwell: 'C’est vite dit, et cela semble contenir une bonne part de la journée.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `Une phrase ressort aujourd’hui\u00a0: «\u00a0${quote}\u00a0».`,
+    elaboration: 'C’est vite dit, et cela semble contenir une bonne part de la journée.',
+    formatRecurrence: (phrase, dayCount) =>
       `Les mots «\u00a0${phrase}\u00a0» sont déjà revenus sur ${dayCount} jours différents\u00a0; ce n’est peut-être pas une pensée en passant.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `Tu as aussi dit «\u00a0${quote}\u00a0». Côte à côte, ces deux phrases montrent peut-être ce qui remplit tes journées et ce à quoi tu veux faire de la place.`,
-    summarize: (quote) => `La journée a tourné autour de «\u00a0${quote}\u00a0».`,
+    formatSummary: (quote) => `La journée a tourné autour de «\u00a0${quote}\u00a0».`,
   },
   crisis: {
     reflection:
@@ -84,12 +84,12 @@ export const fr: Phrasebook = {
     placeNamePattern: /(?:^| )(à|au|en) \p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'Un fil traverse cette semaine plus que tout autre.',
       month: 'Avec un peu de recul, le mois revient sans cesse au même sujet.',
     },
     contrast: 'Autre chose l’accompagnait, plus discrètement.',
-    close: {
+    closing: {
       week: 'Rien de tout cela n’a besoin d’être réglé avant la semaine qui vient.',
       month:
         'Ce qui a changé, ce sont peut-être moins tes journées que ce que tu y remarques. Une question pour le mois à venir.',

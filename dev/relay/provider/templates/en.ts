@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const en: Phrasebook = {
+export const en: ReplyTemplates = {
   transcripts: [
     'I said yes again before I’d even looked at my week. The only quiet bit of today was the walk, and I nearly skipped it.',
     'Had lunch away from my desk for once. I forgot how much I like sitting by that window.',
@@ -15,13 +15,13 @@ export const en: Phrasebook = {
   reflectivePattern:
     /\bI(’m| am| was)? (felt|feel|want|wish|think|noticed?|realised|love|like|miss|need|forgot|keep|kept|didn’t|don’t)\b|\bmyself\b/i,
   session: {
-    open: (quote) => `One line stands out today: “${quote}”.`,
-    dwell: 'It takes a moment to say, and it seems to hold a good part of the day.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `One line stands out today: “${quote}”.`,
+    elaboration: 'It takes a moment to say, and it seems to hold a good part of the day.',
+    formatRecurrence: (phrase, dayCount) =>
       `The words “${phrase}” have now come up on ${dayCount} different days, so this may be more than a passing thought.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `You also said “${quote}”. The two belong to the same day, and may have more to do with each other than it first seems.`,
-    summarize: (quote) => `The day centred on “${quote}”.`,
+    formatSummary: (quote) => `The day centred on “${quote}”.`,
   },
   crisis: {
     reflection:
@@ -86,12 +86,12 @@ export const en: Phrasebook = {
       /\b(in|around|visited|(went|go|going|flew|drove|trip|train|flight) to) \p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'One subject stands out when the week is read as a whole.',
       month: 'Seen from a step back, the month keeps returning to one subject.',
     },
     contrast: 'Something else ran alongside it, more quietly.',
-    close: {
+    closing: {
       week: 'None of this has to be settled before the new week starts.',
       month:
         'What changed may be less the days themselves than what you notice in them. Here is a question to take into the next month.',

@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const it: Phrasebook = {
+export const it: ReplyTemplates = {
   transcripts: [
     'Ho detto di nuovo di sì prima ancora di guardare la mia settimana. L’unico momento tranquillo è stata la passeggiata, e per poco non la saltavo.',
     'Per una volta ho pranzato lontano dalla scrivania. Avevo dimenticato quanto mi piace quella finestra.',
@@ -13,13 +13,13 @@ export const it: Phrasebook = {
   ],
   reflectivePattern: /mi sento|sentit|voglio|vorrei|credo|mi piace/i,
   session: {
-    open: (quote) => `Oggi spicca una frase: «${quote}».`,
-    dwell: 'Si dice in un attimo, e sembra contenere buona parte della giornata.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `Oggi spicca una frase: «${quote}».`,
+    elaboration: 'Si dice in un attimo, e sembra contenere buona parte della giornata.',
+    formatRecurrence: (phrase, dayCount) =>
       `Le parole «${phrase}» sono già tornate in ${dayCount} giorni diversi, quindi forse non sono un pensiero di passaggio.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `Hai detto anche «${quote}». Una accanto all’altra, le due frasi forse mostrano che cosa riempie le tue giornate e a che cosa vuoi fare spazio.`,
-    summarize: (quote) => `La giornata è ruotata attorno a «${quote}».`,
+    formatSummary: (quote) => `La giornata è ruotata attorno a «${quote}».`,
   },
   crisis: {
     reflection:
@@ -80,12 +80,12 @@ export const it: Phrasebook = {
     placeNamePattern: /\b(a|ad|in) \p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'Un filo attraversa questa settimana più di ogni altro.',
       month: 'Visto con un po’ di distanza, il mese torna sempre allo stesso tema.',
     },
     contrast: 'Accanto scorreva anche altro, più sottovoce.',
-    close: {
+    closing: {
       week: 'Niente di tutto questo va risolto prima della nuova settimana.',
       month:
         'Forse sono cambiate meno le giornate di quello che ci noti. Una domanda per il mese che viene.',

@@ -1,6 +1,6 @@
-import type { Phrasebook } from './phrasebook';
+import type { ReplyTemplates } from './reply-templates';
 
-export const es: Phrasebook = {
+export const es: ReplyTemplates = {
   transcripts: [
     'He vuelto a decir que sí sin mirar cómo tenía la semana. El único rato tranquilo fue el paseo, y casi me lo salto.',
     'Hoy he comido lejos del escritorio. Se me había olvidado cuánto me gusta esa ventana.',
@@ -13,13 +13,13 @@ export const es: Phrasebook = {
   ],
   reflectivePattern: /sent[íi]|siento|quiero|creo que|me gusta|echo de menos/i,
   session: {
-    open: (quote) => `Hoy destaca una frase: «${quote}».`,
-    dwell: 'Se dice en un momento y parece contener buena parte del día.',
-    nameRepeat: (phrase, dayCount) =>
+    formatOpening: (quote) => `Hoy destaca una frase: «${quote}».`,
+    elaboration: 'Se dice en un momento y parece contener buena parte del día.',
+    formatRecurrence: (phrase, dayCount) =>
       `Las palabras «${phrase}» ya han aparecido en ${dayCount} días distintos, así que quizá no sean algo pasajero.`,
-    connect: (quote) =>
+    formatConnection: (quote) =>
       `También dijiste «${quote}». Juntas, las dos frases quizá muestran qué ocupa tus días y a qué quieres hacerle sitio.`,
-    summarize: (quote) => `El día giró en torno a «${quote}».`,
+    formatSummary: (quote) => `El día giró en torno a «${quote}».`,
   },
   crisis: {
     reflection:
@@ -81,12 +81,12 @@ export const es: Phrasebook = {
     placeNamePattern: /\b(en|a|por) \p{Lu}\p{Ll}+/u,
   },
   review: {
-    open: {
+    opening: {
       week: 'Hay un hilo que recorre esta semana más que ningún otro.',
       month: 'Visto con distancia, el mes vuelve una y otra vez a un mismo tema.',
     },
     contrast: 'A su lado hubo algo más, en voz más baja.',
-    close: {
+    closing: {
       week: 'Nada de esto tiene que quedar resuelto antes de la nueva semana.',
       month:
         'Quizá han cambiado menos los días que lo que ves en ellos. Una pregunta para el mes que viene.',
