@@ -30,7 +30,8 @@ test('the credits come back after an instance is killed during a paid call', asy
   await expireReservations(wallet);
   const nextRelay = await startRelay();
 
-  expect(await createClient(nextRelay.url, wallet.token).getCredits()).toBe(10);
+  const { getCredits } = createClient(nextRelay.url, wallet.token);
+  await expect.poll(getCredits, { timeout: 10_000 }).toBe(10);
 });
 
 test('SIGTERM lets a paid call finish before the process exits', async () => {

@@ -18,14 +18,15 @@ export async function queryDatabase(statement, values = []) {
   }
 }
 
-/** `body` is sent as it is if it is a string or a form, and as JSON otherwise. */
+/** `body` is sent as it is if it is a string, a buffer or a form, and as JSON otherwise. */
 export function createClient(baseUrl, token?) {
   async function send(method, path, body?, { key = randomUUID(), headers, signal } = {}) {
     const isForm = body instanceof FormData;
+    const isRaw = isForm || typeof body === 'string' || Buffer.isBuffer(body);
     const response = await fetch(baseUrl + path, {
       method,
       signal,
-      body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
+      body: isRaw ? body : JSON.stringify(body),
       headers: {
         'idempotency-key': key,
         ...(token && { authorization: `Bearer ${token}` }),

@@ -6,12 +6,12 @@ import { createStandInProvider } from '../../../dev/relay/provider/server';
 export async function startProvider() {
   const { server, start, setScenario } = createStandInProvider();
   const requests = [];
-  let gate = Promise.resolve();
+  let replyBarrier = Promise.resolve();
   let sendReply;
 
   server.addHook('preHandler', async (request, reply) => {
     requests.push(request.body);
-    await gate;
+    await replyBarrier;
     if (sendReply) {
       sendReply(reply, request);
       return reply;
@@ -27,7 +27,7 @@ export async function startProvider() {
     /** Holds every reply until the returned function is called. */
     holdReplies() {
       let releaseReplies;
-      gate = new Promise((resolve) => (releaseReplies = resolve));
+      replyBarrier = new Promise((resolve) => (releaseReplies = resolve));
       onTestFinished(() => releaseReplies());
       return releaseReplies;
     },

@@ -38,3 +38,9 @@ export async function startRelay({ environment, providerConfig, storeVerifiers }
     createWallet: (options?) => createWallet(url, options),
   };
 }
+
+/** Starts a relay and installs one wallet on it. */
+export async function startRelayWithWallet(walletOptions?, relayOptions?) {
+  const relay = await startRelay(relayOptions);
+  return { ...relay, wallet: await relay.createWallet(walletOptions) };
+}

@@ -6,6 +6,7 @@ import { createTemporaryDatabase } from '../../../../dev/relay/database';
 import { expireReservations, queryDatabase } from '../../test/client';
 import { startDatabaseProxy } from '../../test/database-proxy';
 import { startRelay } from '../../test/relay';
+import { runMaintenance } from '../wallet/maintenance';
 import { runTransaction } from './database';
 import { migrateDatabase } from './migrate';
 
@@ -94,7 +95,7 @@ test('returns the credits of a call that failed while the database was down', as
   relay.proxy.start();
 
   await expireReservations(relay.wallet);
-  await startRelay();
+  await runMaintenance(relay.app.database);
 
   expect(await relay.wallet.getCredits()).toBe(10);
 });

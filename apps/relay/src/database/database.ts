@@ -43,14 +43,14 @@ export async function runTransaction<Result>(
   const client = await database.$client.connect().catch((cause: unknown) => {
     throw new RelayError('service_unavailable', 'The database is unavailable', { cause });
   });
-  let isClientSuspect = false;
+  let hasConnectionFailed = false;
   try {
     return await drizzle(client).transaction(runStatements);
   } catch (error) {
-    isClientSuspect = isDatabaseOutage(error);
+    hasConnectionFailed = isDatabaseOutage(error);
     throw error;
   } finally {
-    client.release(isClientSuspect);
+    client.release(hasConnectionFailed);
   }
 }
 

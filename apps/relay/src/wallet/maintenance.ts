@@ -13,23 +13,26 @@ export function scheduleMaintenance(app: FastifyInstance, database: Database): v
   let timer: NodeJS.Timeout | undefined;
   let currentRun: Promise<void> | undefined;
 
-  async function runMaintenance(): Promise<void> {
-    try {
-      await refundExpiredReservations(database);
-      await purgeOldCharges(database);
-    } catch (error) {
-      app.log.error({ err: error }, 'Maintenance failed');
-    }
-    timer = setTimeout(() => {
-      currentRun = runMaintenance();
-    }, MAINTENANCE_INTERVAL_MS);
+  function startRun(): void {
+    currentRun ??= runMaintenance(database)
+      .catch((error: unknown) => app.log.error({ err: error }, 'Maintenance failed'))
+      .finally(() => (currentRun = undefined));
   }
 
-  app.addHook('onReady', runMaintenance);
-  app.addHook('onClose', async () => {
-    await currentRun;
-    clearTimeout(timer);
+  app.addHook('onReady', async () => {
+    // Not awaited: Fastify fails the start when an `onReady` hook takes more than 10 s.
+    startRun();
+    timer = setInterval(startRun, MAINTENANCE_INTERVAL_MS);
   });
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await currentRun;
+  });
+}
+
+export async function runMaintenance(database: Database): Promise<void> {
+  await refundExpiredReservations(database);
+  await purgeOldCharges(database);
 }
 
 /** Refunds the calls of an instance that was killed, or that lost its database connection. */
