@@ -20,7 +20,7 @@ const TASK = `# Your task: answer a question from their diary
 - If the entries do not hold the answer, say plainly that you did not find it in the entries you looked at. Do not guess, and do not conclude that it never happened. If they hold a part, give that part and say what is missing. If the question assumes something that the entries contradict, say what they show.
 - "Yesterday" or "next week" inside an entry counts from that entry's own day. Keep plans apart from what happened. Where entries disagree, say what changed and when.
 - People are loose about periods. If the best evidence falls just outside the one they named, give it, with its real date.
-- Write dates as a person would say them, never as YYYY-MM-DD, with the year only if it is not the current one.
+- Give a date's year only if it is not the current one.
 - For "how often", count only what you see, and say "at least". Call something a pattern only if it shows on three days or more.
 - If they ask what to do, set out what they themselves have said they want or found helpful, and leave the choice with them.
 - If the question is not about their own life or diary, such as trivia, code or a text to be written, say in one sentence that you can only answer from their diary.

@@ -3,7 +3,13 @@ import { z } from 'zod';
 
 import { buildInstructions } from './common-instructions';
 import { defineLabelsField, defineTextField } from './output-fields';
-import { addWeekday, definePromptOutput, delimitDiaryData, type Prompt } from './prompt';
+import {
+  addWeekday,
+  definePromptOutput,
+  delimitDiaryData,
+  getWeekdayName,
+  type Prompt,
+} from './prompt';
 
 const MAX_REFLECTION_LENGTH = 2500;
 const MAX_TOPIC_COUNT = 12;
@@ -28,6 +34,7 @@ They have finished the day "dayKey". "entries" is what they said that day, with 
 
 "topics": up to eight keywords of one or two words, by which they might search for this day. Favour the general words that the entries imply but do not contain: a day in Lisbon gets "travel", a call with a sister gets "family".
 
+For "isCrisis", weigh "entries". A very hard earlier day counts only if this day suggests that it is not over.
 If "isCrisis" is true, "quotes" may be empty, "tryItem" is one easy way to reach another person today, "noticeItem" is who or what helps them feel a little safer, and "summary" records that it was a very hard day, with no detail of means.`;
 
 // The model writes the fields in this order, so the flag and the quotes precede the prose.
@@ -48,6 +55,10 @@ export function buildCoachPrompt(request: CoachRequest): Prompt<z.infer<typeof o
     data: delimitDiaryData({
       ...addWeekday(request),
       earlierSessions: request.earlierSessions.map(addWeekday),
+      recurringPhrases: request.recurringPhrases.map((phrase) => ({
+        ...phrase,
+        weekdays: phrase.dayKeys.map(getWeekdayName),
+      })),
     }),
     output,
   };

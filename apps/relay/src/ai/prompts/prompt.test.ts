@@ -51,6 +51,16 @@ test('names the chosen language and skill', () => {
   expect(buildCoachPrompt(request).instructions).toMatch(/practising patience.*field in German/s);
 });
 
+test('gives the days of a recurring phrase their weekdays', () => {
+  const recurringPhrases = [{ text: 'no time', dayKeys: ['2027-01-05'] }];
+
+  const prompt = buildCoachPrompt({ ...buildCoachRequest(), recurringPhrases });
+
+  expect(readData(prompt).recurringPhrases).toEqual([
+    { text: 'no time', dayKeys: ['2027-01-05'], weekdays: ['Tuesday'] },
+  ]);
+});
+
 test('gives a day its weekday', () => {
   const prompt = buildCoachPrompt({ ...buildCoachRequest(), dayKey: '2027-01-11' });
 

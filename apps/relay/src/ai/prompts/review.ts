@@ -10,11 +10,13 @@ const MAX_THEME_COUNT = 5;
 const SHARED_RULES = `The period runs from "periodStart" to "periodEnd". "days" holds, oldest first, each day that has entries: "text" is what they said, shortened if it was long, and "summary" is your own note on that day, if there is one.
 - Never retell the days in order, score the period, or remark on how many days have entries.
 - A thread needs at least two days behind it. Something said once is a moment, and you call it that. With little material, write less.
-- Quote two to four short phrases, from the days' "text" only, and say when they were said, as a person would and never as YYYY-MM-DD.
+- Quote two to four short phrases, from the days' "text" only, and say when they were said.
 - Give what steadied or pleased them the same attention as what was hard, in the proportion that the diary does. Do not turn the period into a story of progress unless it was one.
 - Set no tasks or goals.
 
-"themes": two to five labels of one to four words, the strongest first, each one discussed in your text. Stay close to their own words ("Saying yes too fast", "The morning walk") and avoid bare categories ("Work", "Emotions").`;
+"themes": two to five labels of one to four words, the strongest first, each one discussed in your text. Stay close to their own words ("Saying yes too fast", "The morning walk") and avoid bare categories ("Work", "Emotions").
+
+For "isCrisis", weigh the last two weeks of the period. An earlier hard time counts unless the days after it show that it has passed. If it has, acknowledge it gently and with no detail.`;
 
 const TASKS: Record<ReviewRequest['kind'], string> = {
   week: `# Your task: review one week
