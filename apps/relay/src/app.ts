@@ -19,8 +19,8 @@ import { installRoutes, walletRoutes } from './wallet/routes';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
-/** The time allowed for receiving a request: a ten-minute recording at about 70 kbit/s. */
-const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+/** The time allowed for receiving a request: a ten-minute recording at about 35 kbit/s. */
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** The time that a call has to send its reply after the provider's timeout. */
 const SHUTDOWN_GRACE_MS = 2000;

@@ -10,6 +10,12 @@ test('names an invalid variable and its value', () => {
   );
 });
 
+test("refuses a provider timeout that the app's own timeout would cut short", () => {
+  expect(() => readServerConfig({ DATABASE_URL, AI_TIMEOUT_MS: '180000' })).toThrow(
+    'AI_TIMEOUT_MS must be at most 120000, received "180000"',
+  );
+});
+
 test('names every missing variable', () => {
   expect(() =>
     readProviderConfig({ AI_BASE_URL: 'https://example.com', AI_API_KEY: 'key' }),

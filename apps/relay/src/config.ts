@@ -4,6 +4,9 @@ type Environment = Record<string, string | undefined>;
 
 const SECRET_VARIABLES = ['DATABASE_URL', 'AI_API_KEY'];
 
+/** The app waits 150 s for a paid call, which includes the upload and the settlement. */
+const MAX_AI_TIMEOUT_MS = 120_000;
+
 const textSchema = z.string({ error: 'must be set' });
 const positiveIntegerSchema = z
   .string({ error: 'must be set' })
@@ -24,11 +27,13 @@ const serverSchema = z
     LOG_LEVEL: z
       .enum(['info', 'warn', 'error', 'silent'], { error: 'must be info, warn, error or silent' })
       .default('info'),
-    AI_TIMEOUT_MS: positiveIntegerSchema.default(90_000),
+    AI_TIMEOUT_MS: positiveIntegerSchema
+      .refine((timeoutMs) => timeoutMs <= MAX_AI_TIMEOUT_MS, `must be at most ${MAX_AI_TIMEOUT_MS}`)
+      .default(90_000),
     REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
     PAID_CALLS_PER_MINUTE: positiveIntegerSchema.default(60),
-    INSTALLS_PER_HOUR: positiveIntegerSchema.default(30),
-    TRANSFERS_PER_HOUR: positiveIntegerSchema.default(10),
+    INSTALLS_PER_HOUR: positiveIntegerSchema.default(120),
+    TRANSFERS_PER_HOUR: positiveIntegerSchema.default(60),
     TRIAL_CREDITS_PER_DAY: positiveIntegerSchema.default(300),
     AUDIO_BUFFER_MB: positiveIntegerSchema.default(64),
   })

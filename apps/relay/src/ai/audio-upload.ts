@@ -21,7 +21,7 @@ export function createUploadReader(capacityBytes: number): UploadReader {
   let bufferedBytes = 0;
 
   return async (request, reply) => {
-    if (reply.raw.destroyed) throw new RelayError('invalid_request', 'The client disconnected');
+    assertConnected(reply);
     let requestBytes = 0;
     reply.raw.once('close', () => {
       bufferedBytes -= requestBytes;
@@ -31,8 +31,13 @@ export function createUploadReader(capacityBytes: number): UploadReader {
       const chunks: Buffer[] = [];
       for await (const chunk of file as AsyncIterable<Buffer>) {
         if (file.truncated) break;
-        if (reply.raw.destroyed || bufferedBytes + chunk.length > capacityBytes) {
-          throw new RelayError('service_unavailable', 'The audio buffer is full');
+        // Bytes that are counted after `close` would never be released.
+        assertConnected(reply);
+        if (bufferedBytes + chunk.length > capacityBytes) {
+          throw new RelayError(
+            'service_unavailable',
+            `The audio buffer of ${capacityBytes} bytes is full`,
+          );
         }
         bufferedBytes += chunk.length;
         requestBytes += chunk.length;
@@ -53,6 +58,10 @@ export function createUploadReader(capacityBytes: number): UploadReader {
       throw new RelayError('invalid_request', 'The body is not a valid upload', { cause });
     }
   };
+}
+
+function assertConnected(reply: FastifyReply): void {
+  if (reply.raw.destroyed) throw new RelayError('invalid_request', 'The client disconnected');
 }
 
 async function readParts(

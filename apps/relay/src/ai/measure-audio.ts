@@ -4,7 +4,7 @@ import { parseBuffer, type IFormat } from 'music-metadata';
 import { RelayError } from '../http/relay-error';
 
 /** A recorder stops a moment after the limit, and later on a busy phone. */
-const MAX_AUDIO_SECONDS = MAX_RECORDING_SECONDS + 60;
+export const MAX_AUDIO_SECONDS = MAX_RECORDING_SECONDS + 60;
 
 interface MeasuredAudio {
   /** Named for its content: the provider picks its decoder by the extension. */

@@ -8,13 +8,16 @@ import type { Prompt } from './prompts/prompt';
 /** Far above the longest reply, because a reasoning model's hidden tokens count too. */
 const MAX_COMPLETION_TOKENS = 8000;
 
+/** A provider's 400 for audio that it cannot decode has no stable `code` or `param`. */
+const UNDECODABLE_AUDIO_PATTERN = /(audio|media) file|file format/i;
+
 interface Transcript {
   text: string;
   /** The provider's own measure of the audio, when it reports one. */
   durationSeconds?: number;
 }
 
-/** Both methods throw a `RelayError` whose code starts with `provider_`. */
+/** Both methods throw a `RelayError` whose code is `audio_unreadable` or starts with `provider_`. */
 export interface AiProvider {
   transcribeAudio(file: File, lang: LanguageCode, signal: AbortSignal): Promise<Transcript>;
   completePrompt<Output>(prompt: Prompt<Output>, signal: AbortSignal): Promise<Output>;
@@ -44,6 +47,10 @@ export function createAiProvider(config: ProviderConfig): AiProvider {
         const durationSeconds = usage?.type === 'duration' ? usage.seconds : undefined;
         return { text: text.trim(), durationSeconds };
       } catch (error) {
+        // The app uploads a recording again after every `provider_` error, without a limit.
+        if (isUndecodableAudioError(error)) {
+          throw new RelayError('audio_unreadable', 'The AI provider cannot decode audio');
+        }
         throw convertProviderError(error);
       }
     },
@@ -76,16 +83,20 @@ function readCompletedContent(choice: OpenAI.ChatCompletion.Choice | undefined):
     throw new RelayError('provider_refused', 'The model refused the request');
   }
   if (!choice?.message.content || choice.finish_reason === 'length') {
-    throw new RelayError('provider_failed', 'The reply of the model is incomplete');
+    throw new RelayError('provider_failed', 'The completion is empty or reached the token limit');
   }
   return choice.message.content;
+}
+
+function isUndecodableAudioError(error: unknown): boolean {
+  return error instanceof OpenAI.BadRequestError && UNDECODABLE_AUDIO_PATTERN.test(error.message);
 }
 
 function convertProviderError(cause: unknown): RelayError {
   if (cause instanceof RelayError) return cause;
   // A 429 can be the operator's exhausted quota, which says nothing about the user's credits.
   if (cause instanceof OpenAI.RateLimitError) {
-    return new RelayError('provider_busy', 'The AI provider is rate limiting', { cause });
+    return new RelayError('provider_busy', 'The AI provider responded with 429', { cause });
   }
   return new RelayError('provider_failed', 'The AI provider gave no valid reply', { cause });
 }

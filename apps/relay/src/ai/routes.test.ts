@@ -9,7 +9,7 @@ import {
 import { expect, test } from 'vitest';
 
 import { buildCompletion } from '../../test/provider';
-import { startRelay } from '../../test/relay';
+import { startRelayWithWallet } from '../../test/relay';
 import { buildAskRequest, buildCoachRequest, buildReviewRequest } from '../../test/requests';
 
 const ROUTES = [
@@ -18,10 +18,7 @@ const ROUTES = [
   { path: '/v1/review', body: buildReviewRequest(), replySchema: reviewReplySchema },
 ];
 
-async function startTrial() {
-  const relay = await startRelay();
-  return { ...relay, wallet: await relay.createWallet({ isInTrial: true }) };
-}
+const startTrial = () => startRelayWithWallet({ isInTrial: true });
 
 test.each(ROUTES)('$path replies as the app expects', async ({ path, body, replySchema }) => {
   const { wallet } = await startTrial();

@@ -17,7 +17,7 @@ import { createRateLimitHook } from '../http/rate-limit';
 import { RelayError } from '../http/relay-error';
 import { createPaidCallRunner, paidCallHeadersSchema as headers } from '../wallet/paid-call';
 import { createUploadReader } from './audio-upload';
-import { measureAudio } from './measure-audio';
+import { MAX_AUDIO_SECONDS, measureAudio } from './measure-audio';
 import { buildAskPrompt } from './prompts/ask';
 import { buildCoachPrompt } from './prompts/coach';
 import type { Prompt } from './prompts/prompt';
@@ -53,8 +53,7 @@ export const aiRoutes: FastifyPluginAsyncZod<RelayContext> = async (app, context
         async callProvider(signal) {
           const transcript = await provider.transcribeAudio(file, lang, signal);
           if (transcript.text === '') throw new RelayError('no_speech', 'audio holds no speech');
-          // A file's header can understate its length; the provider measures what it decoded.
-          const finalCost = getTranscriptionCost(transcript.durationSeconds ?? durationSeconds);
+          const finalCost = getDecodedAudioCost(transcript.durationSeconds ?? durationSeconds);
           return { result: { text: transcript.text }, finalCost };
         },
       });
@@ -94,3 +93,13 @@ export const aiRoutes: FastifyPluginAsyncZod<RelayContext> = async (app, context
       }),
   );
 };
+
+/**
+ * Prices the duration that the provider decoded, which a file's header can understate. The cap on
+ * a recording's cost does not cover audio that a correct header would have had refused.
+ */
+function getDecodedAudioCost(durationSeconds: number): number {
+  return durationSeconds > MAX_AUDIO_SECONDS
+    ? Math.ceil(durationSeconds / 60) * CREDIT_COSTS.transcriptionMinute
+    : getTranscriptionCost(durationSeconds);
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { createClient } from '../../test/client';
 import { startRelay } from '../../test/relay';
 import { buildCoachRequest } from '../../test/requests';
 
@@ -19,6 +20,22 @@ test('limits installs per address, ignoring X-Forwarded-For by default', async (
   const response = await postInstall(relay, '192.0.2.2');
 
   expect(response).toMatchObject({ status: 429, body: { code: 'install_limit_reached' } });
+});
+
+test("lets 50 phones behind one carrier's address install and transfer by default", async () => {
+  const relay = await startRelay();
+  const statuses = new Set();
+
+  for (let phoneCount = 0; phoneCount < 50; phoneCount += 1) {
+    const installId = randomUUID();
+    const firstUseAt = new Date().toISOString();
+    const install = await relay.client.post('/v1/install', { installId, firstUseAt });
+    const wallet = createClient(relay.url, install.body.token);
+    const transfer = await wallet.post('/v1/wallet/transfer', { recoveryCode: installId });
+    statuses.add(install.status).add(transfer.status);
+  }
+
+  expect([...statuses]).toEqual([200]);
 });
 
 test('counts the clients of a trusted proxy separately', async () => {

@@ -48,7 +48,7 @@ export function createAppStoreVerifier(settings: AppStoreSettings): StoreVerifie
         throw new RelayError('receipt_invalid', 'The purchase has been revoked');
       }
       if (transaction.type !== Type.CONSUMABLE || !transactionId || !productId) {
-        throw new RelayError('receipt_invalid', 'The purchase is not of a consumable product');
+        throw new RelayError('receipt_invalid', "The transaction's type must be Consumable");
       }
       return {
         transactionId: `${environment}:${transactionId}`,

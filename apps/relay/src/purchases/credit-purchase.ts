@@ -19,7 +19,7 @@ export async function creditPurchase(
   { transactionId, productId, quantity, isTest }: VerifiedPurchase,
 ): Promise<void> {
   const pack = findPackByProductId(productId);
-  if (!pack) throw new RelayError('receipt_invalid', 'The product is not a credit pack');
+  if (!pack) throw new RelayError('receipt_invalid', 'productId names no credit pack');
   const credits = pack.credits * quantity;
   const transactionHash = hashIdentifier(`${billingPlatform}:${transactionId}`);
 

@@ -36,7 +36,10 @@ export function createGooglePlayVerifier(
       }
       const { productId, productOfferDetails: offer } = purchase.productLineItem?.[0] ?? {};
       if (state !== 'PURCHASED' || !productId) {
-        throw new RelayError('receipt_invalid', 'The purchase has been cancelled');
+        throw new RelayError(
+          'receipt_invalid',
+          `purchaseState must be PURCHASED, received ${state}`,
+        );
       }
       // `refundableQuantity` is what remains of `quantity` after refunds.
       const quantity = offer?.refundableQuantity ?? offer?.quantity ?? 1;

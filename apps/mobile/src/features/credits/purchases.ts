@@ -7,7 +7,7 @@ import type { Runtime } from '@/runtime';
 import type { PaidPurchase } from '@/services';
 import { cacheWallet } from './wallet';
 
-/** What became of a paid purchase. `deferred` means that the relay gave no verdict. */
+/** The result of submitting a receipt. `deferred` means neither credited nor rejected. */
 export type Settlement = 'credited' | 'deferred' | 'rejected';
 
 /** `unreachable` means that the store's sheet was not opened. */
@@ -63,7 +63,7 @@ async function payAndSettle(runtime: Runtime, packId: PackId): Promise<PurchaseO
 }
 
 export async function buyPack(runtime: Runtime, packId: PackId): Promise<PurchaseAttempt> {
-  // Nobody is asked to pay while there is no wallet that could take the credits.
+  // The purchase starts only if the relay is reachable and has a wallet to credit.
   const wallet = await runtime.relay.getWallet().catch(() => null);
   if (!wallet) return { outcome: 'unreachable' };
   await cacheWallet(runtime, wallet);
