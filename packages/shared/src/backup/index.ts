@@ -11,4 +11,4 @@ export {
   serializeExport,
   type ExportSource,
 } from './serialize-export';
-export type { ProgressListener } from './slices';
+export { scaleProgress, type ProgressListener } from './slices';

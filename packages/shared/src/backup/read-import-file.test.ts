@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import { readImportFile } from './read-import-file';
@@ -132,6 +132,37 @@ describe('zip files', () => {
     });
 
     expect(await readTexts(zip)).toEqual(['Home']);
+  });
+
+  test('finds a journal after a file that ends with a data descriptor', async () => {
+    const chunks = [];
+    const zip = new Zip((_, chunk) => chunks.push(chunk));
+    const files = { 'photos/1.jpeg': new Uint8Array(64), 'Journal.json': encodeJournal('Home') };
+    for (const [name, bytes] of Object.entries(files)) {
+      const file = new ZipDeflate(name);
+      zip.add(file);
+      file.push(bytes, true);
+    }
+    zip.end();
+
+    expect(await readTexts(Buffer.concat(chunks))).toEqual(['Home']);
+  });
+
+  test('reads a journal that is stored without compression', async () => {
+    const zip = zipSync({ 'Journal.json': encodeJournal('Home') }, { level: 0 });
+
+    expect(await readTexts(zip)).toEqual(['Home']);
+  });
+
+  test('reports progress while it inflates a long journal', async () => {
+    const text = Array.from({ length: 40_000 }, (_, index) => index * index).join(' ');
+    const fractions = [];
+
+    await readBytes(zipSync({ 'Journal.json': encodeJournal(text) }), (fraction) => {
+      fractions.push(fraction);
+    });
+
+    expect(fractions.filter((fraction) => fraction < 0.25).length).toBeGreaterThan(5);
   });
 
   test('does not inflate media', async () => {

@@ -6,7 +6,7 @@ import { ImportError } from './import-error';
 import { assertImportFileSize, assertImportJsonSize } from './import-limits';
 import { isExportDocument, readExportDocument, type ParsedExport } from './parse-export';
 import { parseJson } from './parse-json';
-import { createSlicedMapper, type ProgressListener } from './slices';
+import { createSlicedMapper, scaleProgress, type ProgressListener } from './slices';
 import { extractJsonFiles, isZip } from './zip';
 
 export type ImportedFile =
@@ -19,6 +19,9 @@ interface ImportOptions {
   onProgress?: ProgressListener;
 }
 
+/** Inflating a zip takes about as long as decoding its text. */
+const INFLATE_SHARE = 0.5;
+
 /**
  * Reads a Sotto export, a Day One journal or a Day One zip, which it tells apart by content.
  * Rejects with an `ImportError`.
@@ -30,11 +33,18 @@ export async function readImportFile(
   assertImportFileSize(bytes.length);
   await onProgress?.(0);
   // Decoding the text and converting its records each fill half of the progress.
-  const onDecodeProgress: ProgressListener = (fraction) => onProgress?.(fraction / 2);
-  const onConvertProgress: ProgressListener = (fraction) => onProgress?.((1 + fraction) / 2);
+  const onDecodeProgress = scaleProgress(onProgress, 0, 0.5);
+  const onConvertProgress = scaleProgress(onProgress, 0.5, 1);
 
   if (isZip(bytes)) {
-    const jsonTexts = await decodeFiles(extractJsonFiles(bytes), onDecodeProgress);
+    const jsonFiles = await extractJsonFiles(
+      bytes,
+      scaleProgress(onDecodeProgress, 0, INFLATE_SHARE),
+    );
+    const jsonTexts = await decodeFiles(
+      jsonFiles,
+      scaleProgress(onDecodeProgress, INFLATE_SHARE, 1),
+    );
     return convertDayOneEntries(collectDayOneEntries(jsonTexts), lang, onConvertProgress);
   }
 

@@ -32,3 +32,12 @@ export function createSlicedMapper(
     return results;
   };
 }
+
+/** Maps the progress of one step onto its share, `start` to `end`, of the whole. */
+export function scaleProgress(
+  onProgress: ProgressListener | undefined,
+  start: number,
+  end: number,
+): ProgressListener {
+  return (fraction) => onProgress?.(start + fraction * (end - start));
+}

@@ -1,6 +1,7 @@
 import {
   formatTimestamp,
   getTimestampDayKey,
+  scaleProgress,
   serializeExport,
   type ExportSource,
   type ProgressListener,
@@ -10,7 +11,6 @@ import type { Runtime } from '@/runtime';
 import { readDiaryRecords } from '@/storage/diary-records';
 import type { RecordStore } from '@/storage/record-store';
 import { readPreferences, readProfile } from '@/storage/settings';
-import { scaleProgress } from './progress';
 
 const READ_SHARE = 0.7;
 

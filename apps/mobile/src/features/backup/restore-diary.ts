@@ -4,6 +4,7 @@ import {
   ImportError,
   parseExport,
   readImportFile,
+  scaleProgress,
   type ImportedFile,
   type ImportErrorCode,
   type ParsedExport,
@@ -18,7 +19,6 @@ import { addCreditTransfer } from '@/storage/credit-transfers';
 import { mergeDiaryRecords, sumRecordCounts, type RecordCounts } from '@/storage/diary-records';
 import type { RecordStore } from '@/storage/record-store';
 import { readProfile, updatePreferences, updateProfile } from '@/storage/settings';
-import { scaleProgress } from './progress';
 
 const PARSE_SHARE = 0.7;
 
