@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { TRANSCRIPT } from '@test/fakes/relay-replies';
 import {
@@ -44,6 +45,17 @@ async function recordSilence() {
   phone.recorder.levelDb = -70;
   await recordEntry(2);
   return phone;
+}
+
+/** Returns a function that lets the recorder finish starting. */
+function holdRecorderStart({ recorder }: FakePhone) {
+  const startRecorder = recorder.start.bind(recorder);
+  let release;
+  recorder.start = () => new Promise((resolve) => (release = resolve)).then(startRecorder);
+  return async () => {
+    release();
+    await advanceTime(50);
+  };
 }
 
 async function topUp(phone: FakePhone, credits: number) {
@@ -280,6 +292,72 @@ test('recovers a recording at the launch after a kill', async () => {
   await startRecording();
 
   await app.relaunch();
+
+  expect(await screen.findByText(TRANSCRIPT)).toBeOnTheScreen();
+});
+
+test('turns the microphone off when the user switches apps during the start', async () => {
+  const phone = await launchOnboardedApp();
+  const finishStart = holdRecorderStart(phone);
+  await pressControl('Record an entry');
+
+  await setAppState('background');
+  await finishStart();
+
+  expect(phone.recorder.isRecording).toBe(false);
+  expect(phone.keyValueStorage.listRecords('recording:')).toEqual([]);
+});
+
+test('records after Android’s permission dialog has sent the app to the background', async () => {
+  const phone = await launchOnboardedApp();
+  let answerDialog;
+  phone.recorder.requestPermission = () => new Promise((resolve) => (answerDialog = resolve));
+  await pressControl('Record an entry');
+  await setAppState('background');
+
+  answerDialog(true);
+
+  expect(await screen.findByText('Listening')).toBeOnTheScreen();
+});
+
+describe('when a link closes the screen', () => {
+  async function closeScreen() {
+    act(() => router.back());
+    await advanceTime(1000);
+  }
+
+  test('what was recorded is kept', async () => {
+    const phone = await launchOnboardedApp({}, '/settings/intro');
+    await pressControl('Record your intro');
+    await advanceTime(2000);
+
+    await closeScreen();
+
+    expect(phone.keyValueStorage.listRecords('profile')).toMatchObject([{ introText: TRANSCRIPT }]);
+  });
+
+  test('a recording that is still starting is ended', async () => {
+    const phone = await launchOnboardedApp({}, '/settings/intro');
+    const finishStart = holdRecorderStart(phone);
+    await pressControl('Record your intro');
+
+    await closeScreen();
+    await finishStart();
+
+    expect(phone.recorder.isRecording).toBe(false);
+  });
+});
+
+test('transcribes a pending entry on Retry when its recording record is missing', async () => {
+  const phone = await createOnboardedPhone();
+  const app = await launchApp(phone);
+  await setOnline(phone, false);
+  await recordEntry(2);
+  phone.keyValueStorage.values.delete(`recording:${listEntries(phone)[0].id}`);
+  await app.relaunch();
+  await setOnline(phone, true);
+
+  await pressControl('Retry');
 
   expect(await screen.findByText(TRANSCRIPT)).toBeOnTheScreen();
 });

@@ -138,6 +138,29 @@ describe('after a kill', () => {
   });
 });
 
+test('a repeated save does not turn a transcript back into a pending entry', async () => {
+  const diary = await openPaidDiary();
+  const recording = await record(diary);
+  await runQueue(diary);
+
+  await keep(diary, recording);
+
+  expect(listEntries(diary.phone)).toMatchObject([{ status: 'ready', text: TRANSCRIPT }]);
+});
+
+test.each(['recording:', 'entry:'])(
+  'the audio becomes text at launch when its %s record is damaged',
+  async (keyPrefix) => {
+    const diary = await openPaidDiary();
+    await record(diary);
+    diary.phone.keyValueStorage.values.set(diary.store.listKeys(keyPrefix)[0], '{"id":');
+
+    await relaunch(diary.phone);
+
+    expect(listEntries(diary.phone)).toMatchObject([{ status: 'ready', text: TRANSCRIPT }]);
+  },
+);
+
 describe('during an upload', () => {
   async function startHeldUpload(purpose?: 'intro') {
     const diary = await openPaidDiary();
@@ -238,6 +261,29 @@ describe('the queue', () => {
 
     expect(listEntries(diary.phone)).toMatchObject([{ status: 'failed' }]);
     expect(countAudioFiles(diary.phone)).toBe(1);
+  });
+
+  test('marks an entry as failed without an upload when its audio file is missing', async () => {
+    const diary = await openPaidDiary();
+    await record(diary);
+    diary.phone.audioFiles.fileNames.clear();
+
+    await runQueue(diary);
+
+    expect(listEntries(diary.phone)).toMatchObject([{ status: 'failed' }]);
+    expect(diary.phone.relay.listRequests(TRANSCRIBE)).toEqual([]);
+  });
+
+  test('reports no outcome once the store has been closed for a wipe', async () => {
+    const diary = await openPaidDiary();
+    const { id } = await record(diary);
+    const onOutcome = jest.fn();
+    new TranscriptionQueue(diary).enqueueNext(id, onOutcome);
+
+    await diary.store.close();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onOutcome).not.toHaveBeenCalled();
   });
 
   test('keeps the audio when the transcript cannot be saved', async () => {

@@ -2,14 +2,17 @@ import { formatTimestamp, type Entry } from '@sotto/shared';
 
 import { deleteAudio, deleteEntry } from '@/features/entries/entry-changes';
 import type { Runtime } from '@/runtime';
-import { getEntryKey, readEntry, saveEntry } from '@/storage/entries';
+import { extractDayKey } from '@/storage/day-keys';
+import { ENTRY_PREFIX, extractEntryId, getEntryKey, readEntry, saveEntry } from '@/storage/entries';
 import {
   getAudioFileName,
   getRecordingEntryReference,
   readRecordings,
+  RECORDING_PREFIX,
   saveRecording,
   type Recording,
 } from '@/storage/recordings';
+import type { RecordStore } from '@/storage/record-store';
 import { readProfile, updateProfile } from '@/storage/settings';
 
 export interface RecordedAudio {
@@ -44,8 +47,10 @@ export async function keepRecording(
   if (audio.recorderUri) {
     await runtime.services.audioFiles.adoptFile(audio.recorderUri, getAudioFileName(recording.id));
   }
-  if (recording.purpose === 'intro') await deleteIntroRecordings(runtime, recording.id);
-  else await saveEntry(runtime.store, createVoiceEntry(recording, audio));
+  if (recording.purpose === 'intro') return deleteIntroRecordings(runtime, recording.id);
+  const entry = createVoiceEntry(recording, audio);
+  // When a save is tried again, the entry may exist already and hold its text.
+  await runtime.store.insertMissing({ [getEntryKey(entry)]: entry });
 }
 
 export async function discardRecording(
@@ -64,9 +69,33 @@ export async function removeIntro(runtime: Runtime): Promise<void> {
 
 /** Completes whatever step a kill interrupted. Runs at launch, before anything is recorded. */
 export async function recoverRecordings(runtime: Runtime): Promise<void> {
-  const recordings = await readRecordings(runtime.store);
+  const { store } = runtime;
+  const recordings = await readRecordings(store);
+  const damagedKeys = store.listKeys(RECORDING_PREFIX).filter((key) => store.isDamaged(key));
   // One that cannot be recovered now holds up no other, and is tried again at the next launch.
-  await Promise.allSettled(recordings.map((recording) => recoverRecording(runtime, recording)));
+  await Promise.allSettled([
+    ...recordings.map((recording) => recoverRecording(runtime, recording)),
+    ...damagedKeys.map((key) => rebuildRecording(store, key.slice(RECORDING_PREFIX.length))),
+  ]);
+}
+
+/** Replaces a missing or damaged record from its entry. Returns null if there is no such entry. */
+export async function rebuildRecording(store: RecordStore, id: string): Promise<Recording | null> {
+  const entryKey = store.listKeys(ENTRY_PREFIX).find((key) => extractEntryId(key) === id);
+  if (!entryKey) return null;
+  const entry = await readEntry(store, { id, dayKey: extractDayKey(entryKey, ENTRY_PREFIX) });
+  if (!entry) return null;
+
+  const recording: Recording = {
+    id,
+    purpose: 'entry',
+    createdAt: entry.createdAt,
+    lang: entry.lang,
+    recorderUri: null,
+    requiredCredits: null,
+  };
+  await saveRecording(store, recording);
+  return recording;
 }
 
 async function recoverRecording(runtime: Runtime, recording: Recording): Promise<void> {
@@ -83,7 +112,8 @@ async function recoverRecording(runtime: Runtime, recording: Recording): Promise
   if (!(await services.audioFiles.hasFile(fileName))) {
     return entry ? deleteEntry(runtime, reference) : deleteAudio(runtime, recording.id);
   }
-  if (recording.purpose === 'entry' && !store.hasKey(getEntryKey(reference))) {
+  // A damaged entry is replaced too. The store sets its JSON aside.
+  if (recording.purpose === 'entry' && !entry) {
     await saveEntry(store, createVoiceEntry(recording, { durationSeconds: null, isSilent: false }));
   }
 }

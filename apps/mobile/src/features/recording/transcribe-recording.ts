@@ -1,6 +1,6 @@
 import { MAX_RECORDING_SECONDS } from '@sotto/shared';
 
-import { hasErrorCode } from '@/api/relay-error';
+import { hasErrorCode, RelayError } from '@/api/relay-error';
 import { deleteAudio, READY_FIELDS } from '@/features/entries/entry-changes';
 import type { Runtime } from '@/runtime';
 import { readEntry, updateEntry } from '@/storage/entries';
@@ -33,13 +33,16 @@ export function isAudioRejection(error: unknown): boolean {
 export async function transcribeRecording(runtime: Runtime, recording: Recording): Promise<void> {
   const { services, store, relay } = runtime;
   const entry = await readEntry(store, getRecordingEntryReference(recording));
-  const upload = {
-    audio: await services.audioFiles.createUploadPart(getAudioFileName(recording.id)),
-    lang: recording.lang,
-    durationSeconds: entry?.durationSeconds ?? MAX_RECORDING_SECONDS,
-  };
+  const fileName = getAudioFileName(recording.id);
 
   try {
+    // React Native reports a missing upload as a network error, which would be retried for ever.
+    if (!(await services.audioFiles.hasFile(fileName))) throw new RelayError('audio_unreadable');
+    const upload = {
+      audio: await services.audioFiles.createUploadPart(fileName),
+      lang: recording.lang,
+      durationSeconds: entry?.durationSeconds ?? MAX_RECORDING_SECONDS,
+    };
     const { text } = await relay.transcribeAudio(upload, recording.id);
     await saveTranscript(runtime, recording, text);
   } catch (error) {

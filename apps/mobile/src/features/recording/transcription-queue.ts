@@ -81,6 +81,8 @@ export class TranscriptionQueue {
   }
 
   private recordOutcome(recordingId: string, error: unknown): void {
+    // After Delete all data, a listener would show its toast to the next install.
+    if (this.runtime.store.isClosed) return;
     this.outcomeListeners.get(recordingId)?.(error);
     this.outcomeListeners.delete(recordingId);
 

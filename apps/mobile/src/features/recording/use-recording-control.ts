@@ -1,5 +1,5 @@
 import { MAX_INTRO_SECONDS, MAX_RECORDING_SECONDS } from '@sotto/shared';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { announceMessage, presentToast } from '@/components';
@@ -51,6 +51,7 @@ export function useRecordingControl(purpose: Recording['purpose']): RecordingCon
   const [isOpen, setIsOpen] = useState(false);
   // Refs, because a double tap or a poll can arrive before the next render.
   const isRecorderInUse = useRef(false);
+  const hasLeftDuringStart = useRef(false);
   const active = useRef<ActiveRecording | null>(null);
 
   function openView(nextView: RecordingView): void {
@@ -63,11 +64,14 @@ export function useRecordingControl(purpose: Recording['purpose']): RecordingCon
     isRecorderInUse.current = true;
     try {
       if (!(await recorder.requestPermission())) return openView({ kind: 'denied' });
+      // Reset only now, because Android's permission dialog sends the app to the background.
+      hasLeftDuringStart.current = false;
       // iOS plays no haptics once the microphone is on.
       system.playHaptic('impact');
       const recording = await beginRecording(runtime, purpose, await recorder.start());
       const monitor = new RecordingMonitor(recorder, MAX_SECONDS[purpose], stopAndKeep);
       active.current = { recording, monitor };
+      if (hasLeftDuringStart.current) return await stopAndDiscard();
       screenWake.acquire();
       openView({ kind: 'recording', monitor });
     } catch {
@@ -132,17 +136,16 @@ export function useRecordingControl(purpose: Recording['purpose']): RecordingCon
     );
   }
 
-  // A file that was never stopped is unreadable, and the system may end a background app.
-  useAppStateListener('background', () => void stopAndKeep('interruption'));
+  function handleLeave(): void {
+    hasLeftDuringStart.current = true;
+    void stopAndKeep('interruption');
+  }
 
-  useEffect(
-    () => () => {
-      if (!active.current) return;
-      active.current.monitor.stopPolling();
-      screenWake.release();
-    },
-    [screenWake],
-  );
+  // A file that was never stopped is unreadable, and the system may end a background app.
+  useAppStateListener('background', handleLeave);
+  // A link or a reminder can close the screen beneath the sheet.
+  const handleUnmount = useEffectEvent(handleLeave);
+  useEffect(() => () => handleUnmount(), []);
 
   return {
     view,

@@ -16,11 +16,13 @@ import {
 import { updateEntry } from '@/storage/entries';
 import {
   getRecordingEntryReference,
+  readRecording,
   readRecordings,
   RECORDING_PREFIX,
   setRequiredCredits,
   type Recording,
 } from '@/storage/recordings';
+import { rebuildRecording } from './recording-lifecycle';
 import { useTranscriptionQueue } from './transcription-context';
 
 export function useRecordings(): UseQueryResult<Recording[]> {
@@ -58,9 +60,11 @@ export function useTranscription(recordingId: string): Transcription {
   const requestTranscription = useRequestTranscription();
 
   const retryMutation = useRecordMutation(async (store) => {
-    if (!recording) return;
+    const storedRecording =
+      (await readRecording(store, recordingId)) ?? (await rebuildRecording(store, recordingId));
+    if (!storedRecording) return;
     await setRequiredCredits(store, recordingId, null);
-    await updateEntry(store, getRecordingEntryReference(recording), (entry) =>
+    await updateEntry(store, getRecordingEntryReference(storedRecording), (entry) =>
       entry.status === 'failed' ? { ...entry, status: 'pending' } : null,
     );
     requestTranscription(recordingId);
