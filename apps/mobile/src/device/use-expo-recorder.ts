@@ -4,10 +4,12 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import type { Recorder } from '@/services';
 
@@ -25,6 +27,13 @@ const RECORDING_OPTIONS: RecordingOptions = {
   web: {},
 };
 
+async function endAudioSession(): Promise<void> {
+  // While recording is allowed, iOS restarts a prepared recorder on foreground.
+  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+  // Lets the interrupted app play again. On Android this call would disable Sotto's own player.
+  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
+}
+
 export function useExpoRecorder(): Recorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
 
@@ -35,22 +44,33 @@ export function useExpoRecorder(): Recorder {
         (await getRecordingPermissionsAsync()).granted ||
         (await requestRecordingPermissionsAsync()).granted,
       async start() {
-        // iOS rejects `allowsRecording` without `playsInSilentMode`.
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        await setAudioModeAsync({
+          allowsRecording: true,
+          // iOS rejects `allowsRecording` without `playsInSilentMode`.
+          playsInSilentMode: true,
+          // By default, another app's music or podcast would play on into the recording.
+          interruptionMode: 'doNotMix',
+        });
         // Without options, iOS records over the previous file.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         recorder.record();
+        // On iOS, `record` returns normally when the system refuses, as it does during a call.
+        if (!recorder.isRecording) throw new Error('The recorder did not start');
         return recorder.uri;
       },
       getStatus() {
-        const { isRecording, durationMillis, metering } = recorder.getStatus();
+        const { durationMillis, metering } = recorder.getStatus();
+        // On iOS, the status holds the library's own state, and the property holds the system's.
+        const { isRecording } = recorder;
         return { isRecording, durationMs: durationMillis, levelDb: metering ?? null };
       },
       async stop() {
-        await recorder.stop();
-        // While recording is allowed, iOS restarts a prepared recorder on foreground.
-        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-        return recorder.uri;
+        try {
+          await recorder.stop();
+          return recorder.uri;
+        } finally {
+          await endAudioSession();
+        }
       },
     }),
     [recorder],
