@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, SIZES, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useNavigateToDiary } from './use-navigate-to-diary';
 
 /** A screen that was opened by a link has nothing beneath it, so it returns to the diary. */
 export function navigateBack(): void {
@@ -23,9 +24,17 @@ interface NavigationBarProps {
 
 export function NavigationBar({ title, children, trailing }: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
+  const navigateToDiary = useNavigateToDiary();
+
+  // A link can open this screen before onboarding, when `navigateBack` has no diary to return to.
+  function handleBack(): void {
+    if (router.canGoBack()) router.back();
+    else navigateToDiary();
+  }
+
   return (
     <View style={styles.bar}>
-      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={navigateBack} />
+      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={handleBack} />
       <View style={styles.middle}>
         {title && (
           <Text

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +5,16 @@ import { Button } from './Button';
 import { CenteredMessage } from './Message';
 import { NavigationBar } from './NavigationBar';
 import { ScrollScreen } from './ScrollScreen';
+import { useNavigateToDiary } from './use-navigate-to-diary';
 
 /** For a link that matches no route, and for a record that has been deleted. */
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigateToDiary = useNavigateToDiary();
   return (
     <ScrollScreen header={<NavigationBar />}>
       <CenteredMessage title={t('errors.notFoundTitle')} message={t('errors.notFoundMessage')}>
-        <Button label={t('errors.backToDiary')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('errors.backToDiary')} onPress={navigateToDiary} />
       </CenteredMessage>
     </ScrollScreen>
   );

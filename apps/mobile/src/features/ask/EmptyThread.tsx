@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import {
   LIST_CONTENT_STYLE,
   QueryFallback,
   Text,
+  useNavigateToDiary,
 } from '@/components';
 import { useDateFormat } from '@/i18n';
 import { useCurrentDayKey, useProfile, useRuntime } from '@/runtime';
@@ -43,6 +44,7 @@ function Suggestions({ onSuggestionPress }: Omit<EmptyThreadProps, 'notice'>): R
   const { store, services } = useRuntime();
   const { lang } = useProfile();
   const { formatDay } = useDateFormat();
+  const navigateToDiary = useNavigateToDiary();
   const referenceDayKey = useCurrentDayKey();
   const suggestions = useQuery({
     queryKey: ['askSuggestions', referenceDayKey, lang],
@@ -61,7 +63,7 @@ function Suggestions({ onSuggestionPress }: Omit<EmptyThreadProps, 'notice'>): R
   if (suggestions.data === null) {
     return (
       <CenteredMessage title={t('ask.noEntriesTitle')} message={t('ask.noEntriesMessage')}>
-        <Button label={t('ask.goToDiary')} onPress={() => router.navigate('/')} />
+        <Button label={t('ask.goToDiary')} onPress={navigateToDiary} />
       </CenteredMessage>
     );
   }

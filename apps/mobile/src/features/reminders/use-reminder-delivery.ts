@@ -1,10 +1,9 @@
 import type { ReminderSetting } from '@sotto/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { presentToast } from '@/components';
+import { presentToast, useNavigateToDiary } from '@/components';
 import { useAppStateListener, usePreferences } from '@/runtime';
 import { useServices, type Reminders } from '@/services';
 import { PERMISSION_QUERY_KEY } from './use-reminder-permission';
@@ -17,18 +16,11 @@ async function applyReminderSetting(reminders: Reminders, setting: ReminderSetti
     : reminders.cancelAll());
 }
 
-// `router.dismissTo` pops only one stack and does not switch tabs. `pop` applies at each level.
-function openDiary(navigation: ReturnType<typeof useNavigationContainerRef>): void {
-  // A navigator marks the `params` object as consumed, so each call needs a new one.
-  const params = { screen: '(tabs)', pop: true, params: { screen: 'index' } };
-  navigation.dispatch({ type: 'NAVIGATE', payload: { name: '(main)', pop: true, params } });
-}
-
 /** Keeps the phone's notifications in step with the saved setting, and opens the Diary on a tap. */
 export function useReminderDelivery(): void {
   const { t, i18n } = useTranslation();
   const { reminders } = useServices();
-  const navigation = useNavigationContainerRef();
+  const navigateToDiary = useNavigateToDiary();
   const queryClient = useQueryClient();
   const { reminder } = usePreferences();
   const { mutate: applySetting } = useMutation({
@@ -48,5 +40,5 @@ export function useReminderDelivery(): void {
   });
 
   // A tap that launches the app needs no handling, because every launch opens on the Diary.
-  useEffect(() => reminders.subscribeToTaps(() => openDiary(navigation)), [reminders, navigation]);
+  useEffect(() => reminders.subscribeToTaps(navigateToDiary), [reminders, navigateToDiary]);
 }

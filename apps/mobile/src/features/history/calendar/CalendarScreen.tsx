@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { isDayInRange, type DayKey } from '@sotto/shared';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import {
   Screen,
   Sheet,
   useDisclosure,
+  useNavigateToDiary,
 } from '@/components';
 import { useDateFormat } from '@/i18n';
 import { useCurrentDayKey, useRecordQuery } from '@/runtime';
@@ -39,6 +39,7 @@ interface EmptyMonthMessageProps {
 function EmptyMonthMessage(props: EmptyMonthMessageProps): ReactElement {
   const { month, currentDayKey, onChooseMonth } = props;
   const { t } = useTranslation();
+  const navigateToDiary = useNavigateToDiary();
   const monthName = useDateFormat().formatDay(month.range.startDayKey, 'monthYear');
 
   if (isDayInRange(currentDayKey, month.range)) {
@@ -47,7 +48,7 @@ function EmptyMonthMessage(props: EmptyMonthMessageProps): ReactElement {
         title={t('history.calendar.emptyCurrentTitle')}
         message={t('history.calendar.emptyCurrentMessage')}
       >
-        <Button label={t('history.calendar.goToToday')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('history.calendar.goToToday')} onPress={navigateToDiary} />
       </Message>
     );
   }
