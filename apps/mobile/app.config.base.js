@@ -50,7 +50,8 @@ function createAppConfig({ projectRoot, applicationId, extra }) {
       // Mods run in reverse order, so this one has to be listed before expo-notifications.
       withoutPushEntitlement,
       withAndroidBackupRules,
-      'expo-router',
+      // A link to the sitemap would bypass the root layout, and leave the splash screen up.
+      ['expo-router', { sitemap: false }],
       [
         'expo-audio',
         { microphonePermission: NSMicrophoneUsageDescription, enableBackgroundPlayback: false },

@@ -30,9 +30,10 @@ export function RootLayout(): ReactElement {
                 </TranscriptionProvider>
               </CreditsProvider>
             </SheetProvider>
+            {/* Here a toast stays beneath the lock, and ends with Delete all data. */}
+            <ToastLayer />
           </AppLock>
         </RuntimeProvider>
-        <ToastLayer />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { presentToast } from '@/components';
 import type { FakePhone } from '@test/fake-phone';
 import { advanceTime, createOnboardedPhone, launchApp, launchOnboardedApp } from '@test/launch-app';
 import { pressControl, pressHardwareBack, setAppState } from '@test/user-actions';
@@ -62,6 +63,15 @@ describe('locking', () => {
     await launchOnboardedApp(LOCK_ENABLED);
 
     expect(queryDiaryTab()).not.toBeOnTheScreen();
+  });
+
+  test('hides a toast behind the lock', async () => {
+    await launchOnboardedApp(LOCK_ENABLED);
+
+    act(() => presentToast('Entry saved'));
+
+    expect(screen.getByText('Entry saved', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText('Entry saved')).not.toBeOnTheScreen();
   });
 
   test('shows the diary after authentication', async () => {
