@@ -11,11 +11,26 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, ColorSchemeOverride, MOTION, RADII, SPACING, useActiveColorScheme } from '@/theme';
+import {
+  COLORS,
+  ColorSchemeOverride,
+  MOTION,
+  RADII,
+  SPACING,
+  useActiveColorScheme,
+  useColors,
+} from '@/theme';
 import { SHEET_HOST_NAME, useOpenSheetCount } from './SheetLayer';
 
 const BACKDROP_OPACITY = 0.45;
@@ -30,6 +45,8 @@ export interface SheetProps {
   /** Ignores swipes and the backdrop, for work that a stray touch must not end. */
   isLocked?: boolean;
   isDark?: boolean;
+  /** Only the handle then drags the sheet, so that a drag in the field scrolls its text. */
+  hasScrollingField?: boolean;
   /** Mounted while the sheet is on screen, so its state starts afresh at each opening. */
   children: ReactNode;
 }
@@ -63,13 +80,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 function SheetSurface(props: SheetProps): ReactElement {
-  const { isOpen, onClose, isLocked = false, isDark = false, children } = props;
+  const { isOpen, onClose, isLocked = false, isDark = false, hasScrollingField, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const systemScheme = useActiveColorScheme();
   const scheme = isDark ? 'dark' : systemScheme;
   const colors = COLORS[scheme];
   const sheetRef = useRef<BottomSheet>(null);
+  const contentRef = useRef<View>(null);
   const [phase, setPhase] = useState<'opening' | 'open'>('opening');
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -90,6 +108,12 @@ function SheetSurface(props: SheetProps): ReactElement {
     return () => subscription.remove();
   }, [isOpen]);
 
+  function handleOpened(): void {
+    setPhase('open');
+    // The control that opened the sheet is hidden now, and would keep the screen reader's focus.
+    if (contentRef.current) AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+  }
+
   return (
     <View
       aria-hidden={!isOpen}
@@ -105,47 +129,55 @@ function SheetSurface(props: SheetProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <BottomSheet
-        ref={sheetRef}
-        // By default the whole sheet is one accessibility element, which hides its controls.
-        accessible={false}
-        animatedIndex={animatedIndex}
-        topInset={insets.top + SPACING.sm}
-        enablePanDownToClose={!isLocked}
-        keyboardBehavior="interactive"
-        keyboardBlurBehavior="restore"
-        // Edge-to-edge Android ignores adjustResize.
-        android_keyboardInputMode="adjustPan"
-        backgroundComponent={null}
-        handleComponent={null}
-        style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
-        onChange={(index) => index === 0 && setPhase('open')}
-        onClose={() => isOpen && onClose()}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      <ColorSchemeOverride value={scheme}>
+        <BottomSheet
+          ref={sheetRef}
+          // By default the whole sheet is one accessibility element, which hides its controls.
+          accessible={false}
+          animatedIndex={animatedIndex}
+          topInset={insets.top + SPACING.sm}
+          enablePanDownToClose={!isLocked}
+          enableContentPanningGesture={!hasScrollingField}
+          keyboardBehavior="interactive"
+          keyboardBlurBehavior="restore"
+          // Edge-to-edge Android ignores adjustResize.
+          android_keyboardInputMode="adjustPan"
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
+          onChange={(index) => index === 0 && handleOpened()}
+          onClose={() => isOpen && onClose()}
         >
-          <View style={[styles.handle, { backgroundColor: colors.textMuted }]} />
-          <ColorSchemeOverride value={scheme}>
-            <SheetPhaseContext value={phase}>{children}</SheetPhaseContext>
-          </ColorSchemeOverride>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            >
+              <SheetPhaseContext value={phase}>{children}</SheetPhaseContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </ColorSchemeOverride>
     </View>
   );
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: useColors().textMuted }]} />;
 }
 
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: 'black' },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, borderTopWidth: 1 },
-  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, gap: SPACING.md },
+  content: { paddingHorizontal: SPACING.gutter, gap: SPACING.md },
   handle: {
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginBottom: SPACING.xs,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.lg,
     borderRadius: RADII.round,
     opacity: 0.4,
   },

@@ -15,7 +15,7 @@ export function TypeSheet({ isOpen, onClose }: TypeSheetProps): ReactElement {
   const draft = useRecordQuery({ queryKey: DRAFT_QUERY_KEY, keyPrefixes: [], read: readDraft });
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
+    <Sheet isOpen={isOpen} onClose={onClose} hasScrollingField>
       {draft.data === undefined ? (
         <QueryFallback query={draft} />
       ) : (
