@@ -8,7 +8,13 @@ import { afterAll, expect, test } from 'vitest';
 import withAndroidBackupRules from '../../plugins/with-android-backup-rules';
 import { APP_DIRECTORY, introspectConfig } from './expo-cli';
 
-const BACKUP_FILE_ONLY = { include: [{ $: { domain: 'file', path: 'backup/sotto-backup.json' } }] };
+// A kill during a replacement leaves the only whole backup under the second name.
+const BACKUP_FILE_ONLY = {
+  include: [
+    { $: { domain: 'file', path: 'backup/sotto-backup.json' } },
+    { $: { domain: 'file', path: 'backup/sotto-backup.complete' } },
+  ],
+};
 
 const config = await introspectConfig(APP_DIRECTORY);
 const applicationAttributes =
