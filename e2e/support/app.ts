@@ -61,6 +61,16 @@ export class App {
     }).toPass({ timeout: 30_000 });
   }
 
+  /** Starts the app again without reloading the page, so service overrides stay. */
+  async relaunch(): Promise<void> {
+    await this.page.evaluate(() => sottoDev.relaunch());
+  }
+
+  /** A toast covers the navigation bar for five seconds. */
+  async expireToast(): Promise<void> {
+    await this.page.clock.fastForward(5000);
+  }
+
   async openTab(name: 'diary' | 'ask' | 'reviews' | 'settings'): Promise<void> {
     await this.tap(t(`common.tabs.${name}`), 'tab');
   }
@@ -132,9 +142,7 @@ export class App {
   }
 
   private async loadSampleDiary(): Promise<void> {
-    await this.page.evaluate(async () => {
-      await sottoDev.loadSampleDiary(sottoDev.services);
-      sottoDev.relaunch();
-    });
+    await this.page.evaluate(() => sottoDev.loadSampleDiary(sottoDev.services));
+    await this.relaunch();
   }
 }

@@ -7,13 +7,14 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const SPEECH_PATH = path.join(__dirname, '../fixtures/speech.wav');
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH must name an executable, received "${CHROMIUM_PATH}"`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`CHROMIUM_PATH must name an executable, received "${configuredPath}"`);
   }
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find(existsSync);
   if (executablePath) return executablePath;
   throw new Error(

@@ -44,6 +44,29 @@ export class Device {
     });
   }
 
+  /** Replaces one method of a device service. Returns a function that puts it back. */
+  async overrideService(
+    methodPath: `${string}.${string}`,
+    behavior: 'reject' | 'throw' | 'hang' | { result: unknown },
+  ): Promise<() => Promise<void>> {
+    const restoreHandle = await this.page.evaluateHandle(
+      ({ methodPath, behavior }) => {
+        const [serviceName, methodName] = methodPath.split('.');
+        const service = sottoDev.services[serviceName];
+        const originalMethod = service[methodName];
+        service[methodName] = () => {
+          const error = new Error(`Injected fault in ${methodPath}`);
+          if (behavior === 'throw') throw error;
+          if (behavior === 'reject') return Promise.reject(error);
+          return behavior === 'hang' ? new Promise(() => {}) : Promise.resolve(behavior.result);
+        };
+        return () => void (service[methodName] = originalMethod);
+      },
+      { methodPath, behavior },
+    );
+    return () => restoreHandle.evaluate((restoreMethod) => restoreMethod());
+  }
+
   /** Selects how the stand-in store ends the next purchases. */
   async setStoreScenario(scenario: string): Promise<void> {
     await this.page.evaluate((name) => sottoDev.services.billing.setScenario(name), scenario);

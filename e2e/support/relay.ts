@@ -1,5 +1,5 @@
 import { expect, type APIResponse, type Page } from '@playwright/test';
-import type { Wallet } from '@sotto/shared';
+import { RELAY_ERROR_STATUSES, type RelayErrorCode, type Wallet } from '@sotto/shared';
 
 import type { Device } from './device';
 
@@ -32,6 +32,26 @@ export class Relay {
     const response = await this.send('POST', '/dev/wallet', { data });
     await expect(response).toBeOK();
     return response.json();
+  }
+
+  /** Answers this page's calls to `path` with an error, until `restoreCalls`. */
+  async failCalls(path: string, code: RelayErrorCode, details: object = {}): Promise<void> {
+    const json = { code, message: 'Injected fault', ...details };
+    await this.page.route(`**${path}`, (route) =>
+      route.fulfill({ status: RELAY_ERROR_STATUSES[code], json }),
+    );
+  }
+
+  async restoreCalls(path: string): Promise<void> {
+    await this.page.unroute(`**${path}`);
+  }
+
+  /** Delays this page's calls to `path` until the returned function is called. */
+  async holdCalls(path: string): Promise<() => void> {
+    let releaseCalls = (): void => undefined;
+    const released = new Promise<void>((resolve) => (releaseCalls = resolve));
+    await this.page.route(`**${path}`, (route) => released.then(() => route.fallback()));
+    return releaseCalls;
   }
 
   /** Affects every client of the relay. */
