@@ -8,9 +8,25 @@ import { initReactI18next } from 'react-i18next';
 import type { Catalogue, UninflectedCatalogue } from './catalogue';
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { it } from './it';
 import { ja } from './ja';
+import { pt } from './pt';
 
-const CATALOGUES: Partial<Record<LanguageCode, Catalogue | UninflectedCatalogue>> = { en, de, ja };
+interface Messages {
+  [key: string]: string | Messages;
+}
+
+export const CATALOGUES: Record<LanguageCode, Catalogue | UninflectedCatalogue> = {
+  en,
+  es,
+  fr,
+  de,
+  pt,
+  it,
+  ja,
+};
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<LanguageCode, string> = {
@@ -23,6 +39,17 @@ export const LANGUAGE_NAMES: Record<LanguageCode, string> = {
   ja: '日本語',
 };
 
+// Spanish, French, Portuguese and Italian put whole millions in the plural category `many`.
+// When that key is missing, i18next falls back to English rather than to `other`.
+function addManyForms(messages: Messages): Messages {
+  const result: Messages = {};
+  for (const [key, value] of Object.entries(messages)) {
+    result[key] = typeof value === 'string' ? value : addManyForms(value);
+    if (key.endsWith('_other')) result[key.replace(/_other$/, '_many')] = value;
+  }
+  return result;
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -30,7 +57,10 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   resources: Object.fromEntries(
-    Object.entries(CATALOGUES).map(([code, catalogue]) => [code, { translation: catalogue }]),
+    Object.entries(CATALOGUES).map(([code, catalogue]) => [
+      code,
+      { translation: addManyForms(catalogue) },
+    ]),
   ),
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },

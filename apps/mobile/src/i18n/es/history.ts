@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const history: Catalogue['history'] = {
+  onThisDay: {
+    monthsAgo_one: 'Un día como hoy, hace {{count}} mes',
+    monthsAgo_other: 'Un día como hoy, hace {{count}} meses',
+    yearsAgo_one: 'Un día como hoy, hace {{count}} año',
+    yearsAgo_other: 'Un día como hoy, hace {{count}} años',
+  },
+  calendar: {
+    title: 'Días anteriores',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    chooseMonth: 'Elige un mes',
+    currentMonth: 'Volver al mes actual',
+    entries: 'Entradas',
+    noEntries: 'Sin entradas',
+    coached: 'Con reflexión',
+    emptyTitle: 'Un mes en silencio',
+    emptyMessage: 'No hay entradas en {{month}}.',
+    emptyCurrentTitle: 'Aún no hay nada este mes',
+    emptyCurrentMessage: 'Cada día en que hables o escribas aparecerá aquí.',
+    goToToday: 'Ir a hoy',
+    recordingOnly_one: 'Una grabación que aún no es texto.',
+    recordingOnly_other: 'Grabaciones que aún no son texto.',
+    reflectionOnly: 'Las entradas ya no están, pero la reflexión sigue aquí.',
+  },
+  search: {
+    label: 'Buscar en tus entradas',
+    placeholder: 'Buscar',
+    clear: 'Borrar la búsqueda',
+    initialTitle: 'Encuentra un momento',
+    initialMessage:
+      'Prueba con un nombre, un lugar o una emoción. Buscar es gratis y no sale de este teléfono.',
+    emptyDiaryTitle: 'Aún no hay nada que buscar',
+    emptyDiaryMessage: 'Cuando hayas hablado o escrito, podrás encontrar aquí tus palabras.',
+    noResultsTitle: 'Sin resultados',
+    noResultsMessage: 'Revisa la ortografía o prueba con menos palabras.',
+    moreResults_one: 'Más de {{count}} entrada',
+    moreResults_other: 'Más de {{count}} entradas',
+  },
+  phrase: {
+    overline: 'Una frase que se repite',
+    title: '«{{phrase}}»',
+    dayCount_one: 'Lo dijiste en {{count}} día.',
+    dayCount_other: 'Lo dijiste en {{count}} días distintos.',
+    changed: 'La entrada se modificó o se eliminó después.',
+  },
+  unreadableDay: 'Ahora no se pudo leer este día.',
+};

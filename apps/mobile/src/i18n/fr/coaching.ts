@@ -1,0 +1,30 @@
+import type { Catalogue } from '../catalogue';
+
+export const coaching: Catalogue['coaching'] = {
+  finish: 'Clore et faire le point',
+  coachAgain: 'Refaire le point',
+  title: 'Ta réflexion',
+  ready: 'Ta réflexion est prête',
+  waitingTitle: 'Lecture de ta journée…',
+  waitingMessage: 'Tu peux quitter cet écran. Ta réflexion t’attendra dans le journal.',
+  failedTitle: 'Pas encore de réflexion',
+  try: 'À essayer',
+  notice: 'À observer',
+  phrase_one: '«\u00a0{{phrase}}\u00a0» · {{count}} jour',
+  phrase_other: '«\u00a0{{phrase}}\u00a0» · {{count}} jours',
+  newEntries_one: '{{count}} nouvelle note depuis',
+  newEntries_other: '{{count}} nouvelles notes depuis',
+  tryFromYesterday: 'À essayer, depuis hier',
+  tryFromWeekday: 'À essayer, depuis {{weekday}}',
+  againTitle: 'Refaire le point sur cette journée\u00a0?',
+  againMessage: 'Une nouvelle réflexion remplacera l’actuelle.',
+  pendingTitle_one: '{{count}} enregistrement pas encore transcrit',
+  pendingTitle_other: '{{count}} enregistrements pas encore transcrits',
+  pendingMessage:
+    'Le coach ne lit que du texte\u00a0: ce qui n’est pas encore transcrit sera laissé de côté.',
+  finishAnyway: 'Clore quand même',
+  nothingReady: 'Rien n’est encore transcrit pour cette journée, il n’y a donc rien à lire.',
+  deleteAction: 'Supprimer la réflexion',
+  deleteTitle: 'Supprimer cette réflexion\u00a0?',
+  deleteMessage: 'Tes notes restent, et tu peux clore la journée à nouveau.',
+};

@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const history: Catalogue['history'] = {
+  onThisDay: {
+    monthsAgo_one: 'Il y a {{count}} mois, jour pour jour',
+    monthsAgo_other: 'Il y a {{count}} mois, jour pour jour',
+    yearsAgo_one: 'Il y a {{count}} an, jour pour jour',
+    yearsAgo_other: 'Il y a {{count}} ans, jour pour jour',
+  },
+  calendar: {
+    title: 'Jours passés',
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    chooseMonth: 'Choisir un mois',
+    currentMonth: 'Revenir au mois en cours',
+    entries: 'Notes',
+    noEntries: 'Aucune note',
+    coached: 'Avec réflexion',
+    emptyTitle: 'Un mois silencieux',
+    emptyMessage: 'Il n’y a pas de note en {{month}}.',
+    emptyCurrentTitle: 'Encore rien ce mois-ci',
+    emptyCurrentMessage: 'Chaque jour où tu parles ou écris apparaîtra ici.',
+    goToToday: 'Aller à aujourd’hui',
+    recordingOnly_one: 'Un enregistrement pas encore transcrit.',
+    recordingOnly_other: 'Des enregistrements pas encore transcrits.',
+    reflectionOnly: 'Les notes ne sont plus là, mais la réflexion reste.',
+  },
+  search: {
+    label: 'Rechercher dans tes notes',
+    placeholder: 'Rechercher',
+    clear: 'Effacer la recherche',
+    initialTitle: 'Retrouve un moment',
+    initialMessage:
+      'Essaie un nom, un lieu ou une émotion. La recherche est gratuite et reste sur ce téléphone.',
+    emptyDiaryTitle: 'Encore rien à chercher',
+    emptyDiaryMessage: 'Quand tu auras parlé ou écrit, tu retrouveras tes mots ici.',
+    noResultsTitle: 'Aucun résultat',
+    noResultsMessage: 'Vérifie l’orthographe, ou essaie avec moins de mots.',
+    moreResults_one: 'Plus de {{count}} note',
+    moreResults_other: 'Plus de {{count}} notes',
+  },
+  phrase: {
+    overline: 'Des mots qui reviennent',
+    title: '«\u00a0{{phrase}}\u00a0»',
+    dayCount_one: 'Ces mots apparaissent dans {{count}} journée.',
+    dayCount_other: 'Ces mots apparaissent dans {{count}} journées.',
+    changed: 'La note a été modifiée ou supprimée depuis.',
+  },
+  unreadableDay: 'Impossible de lire cette journée pour le moment.',
+};

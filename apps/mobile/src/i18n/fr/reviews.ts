@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const reviews: Catalogue['reviews'] = {
+  overline: 'Prendre du recul',
+  title: 'Bilans',
+  listTitle: 'Tes bilans',
+  emptyTitle: 'Suis le fil de tes journées',
+  emptyMessage: 'Parle trois jours dans la semaine. Quand elle se termine, Sotto peut les relier.',
+  goToDiary: 'Aller à aujourd’hui',
+  week: {
+    label: 'Semaine',
+    title: 'Bilan de la semaine',
+    last: 'La semaine dernière',
+    ready: 'Ta semaine est prête',
+    waiting: 'Lecture de ta semaine…',
+    open: 'Bilan de la semaine, {{period}}',
+  },
+  month: {
+    label: 'Mois',
+    title: 'Bilan du mois',
+    last: 'Le mois dernier',
+    ready: 'Ton mois est prêt',
+    waiting: 'Lecture de ton mois…',
+    open: 'Bilan du mois, {{period}}',
+  },
+  sessionCount_one: '{{count}} réflexion',
+  sessionCount_other: '{{count}} réflexions',
+  activity: '{{days}} · {{sessions}}',
+  missingDays_one: 'Pour un bilan, il manque {{count}} jour avec des notes.',
+  missingDays_other: 'Pour un bilan, il manque {{count}} jours avec des notes.',
+  missingSessions_one: 'Sinon, {{count}} réflexion de plus suffirait.',
+  missingSessions_other: 'Sinon, {{count}} réflexions de plus suffiraient.',
+  finishDay: 'Clore le {{date}}',
+  generate: 'Créer',
+  waitingMessage: 'Tu peux quitter cet écran. Le bilan t’attendra dans ta liste.',
+  unwritten: 'Ce bilan n’a pas encore été écrit',
+  chartDay_one: '{{date}}, {{count}} note',
+  chartDay_other: '{{date}}, {{count}} notes',
+  regenerate: {
+    action: 'Recréer',
+    title: 'Recréer ce bilan\u00a0?',
+    message:
+      'Le nouveau bilan remplace celui-ci, et lit tes notes telles qu’elles sont maintenant.',
+  },
+  delete: {
+    action: 'Supprimer le bilan',
+    title: 'Supprimer ce bilan\u00a0?',
+    message: 'Il sera supprimé définitivement. Tes notes et tes réflexions restent telles quelles.',
+  },
+};

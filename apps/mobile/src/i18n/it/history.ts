@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const history: Catalogue['history'] = {
+  onThisDay: {
+    monthsAgo_one: 'In questo giorno, {{count}} mese fa',
+    monthsAgo_other: 'In questo giorno, {{count}} mesi fa',
+    yearsAgo_one: 'In questo giorno, {{count}} anno fa',
+    yearsAgo_other: 'In questo giorno, {{count}} anni fa',
+  },
+  calendar: {
+    title: 'Giorni passati',
+    previousMonth: 'Mese precedente',
+    nextMonth: 'Mese successivo',
+    chooseMonth: 'Scegli un mese',
+    currentMonth: 'Torna al mese corrente',
+    entries: 'Note',
+    noEntries: 'Nessuna nota',
+    coached: 'Con riflessione',
+    emptyTitle: 'Un mese di silenzio',
+    emptyMessage: 'Non ci sono note nel mese di {{month}}.',
+    emptyCurrentTitle: 'Ancora nulla questo mese',
+    emptyCurrentMessage: 'Ogni giorno in cui parli o scrivi comparirà qui.',
+    goToToday: 'Vai a oggi',
+    recordingOnly_one: 'Una registrazione che non è ancora testo.',
+    recordingOnly_other: 'Registrazioni che non sono ancora testo.',
+    reflectionOnly: 'Le note non ci sono più, ma la riflessione è ancora qui.',
+  },
+  search: {
+    label: 'Cerca nelle tue note',
+    placeholder: 'Cerca',
+    clear: 'Cancella la ricerca',
+    initialTitle: 'Ritrova un momento',
+    initialMessage:
+      'Prova con un nome, un luogo o un’emozione. La ricerca è gratis e resta su questo telefono.',
+    emptyDiaryTitle: 'Ancora nulla da cercare',
+    emptyDiaryMessage: 'Dopo aver parlato o scritto, qui ritroverai le tue parole.',
+    noResultsTitle: 'Nessun risultato',
+    noResultsMessage: 'Controlla l’ortografia o prova con meno parole.',
+    moreResults_one: 'Più di {{count}} nota',
+    moreResults_other: 'Più di {{count}} note',
+  },
+  phrase: {
+    overline: 'Una frase che ritorna',
+    title: '«{{phrase}}»',
+    dayCount_one: 'L’hai detto in {{count}} giorno.',
+    dayCount_other: 'L’hai detto in {{count}} giorni diversi.',
+    changed: 'Nel frattempo la nota è stata modificata o eliminata.',
+  },
+  unreadableDay: 'Al momento non è possibile leggere questo giorno.',
+};

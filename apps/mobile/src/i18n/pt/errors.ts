@@ -1,0 +1,31 @@
+import type { Catalogue } from '../catalogue';
+
+export const errors: Catalogue['errors'] = {
+  readTitle: 'Não foi possível abrir',
+  readMessage: 'Seu diário continua neste celular, e nada foi alterado.',
+  crashTitle: 'Algo deu errado',
+  notFoundTitle: 'Isto não está mais aqui',
+  notFoundMessage: 'Talvez tenha sido apagado.',
+  backToDiary: 'Voltar ao diário',
+  saveFailed: 'Não foi possível salvar. Libere espaço no celular e tente de novo.',
+  call: {
+    offline: 'Você está sem conexão. Tente de novo quando se conectar.',
+    consentRequired: 'A IA está desativada, então nada foi enviado.',
+    unreachable: 'Não foi possível conectar ao Sotto. Tentar de novo não gera cobrança dupla.',
+    providerFailed: 'O coach não respondeu desta vez. Nada foi cobrado.',
+    providerRefused: 'O coach não pôde responder a isto. Nada foi cobrado.',
+    busy: 'O coach está ocupado agora. Nada foi cobrado. Tente de novo em um minuto.',
+    inProgress: 'Isto ainda está em andamento. Tente de novo em um minuto.',
+    insufficientCredits: 'Não há créditos suficientes para isto. Nada foi cobrado.',
+    rateLimited: 'Foi muita coisa em pouco tempo. Tente de novo em um minuto.',
+    installLimit: 'Muitos celulares entraram por esta rede. Tente mais tarde ou em outra rede.',
+    trialLimit: 'Você chegou ao limite diário do período grátis. Ele se renova em até um dia.',
+    tooLarge: 'É longo demais para enviar. Nada foi cobrado.',
+    noSpeech: 'Não deu para entender nenhuma fala. Nada foi cobrado.',
+    recoveryCodeUnknown: 'Esse código não tem créditos. Confira e tente de novo.',
+    purchasePending: 'A loja ainda está confirmando esta compra.',
+    receiptInvalid: 'A loja não confirmou esta compra, então nenhum crédito foi adicionado.',
+    storeUnavailable: 'Não dá para acessar a loja agora. Tente mais tarde.',
+    unexpected: 'Não deu certo, mas nada foi perdido. Tente de novo.',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const history: Catalogue['history'] = {
+  onThisDay: {
+    monthsAgo_one: 'Neste dia, há {{count}} mês',
+    monthsAgo_other: 'Neste dia, há {{count}} meses',
+    yearsAgo_one: 'Neste dia, há {{count}} ano',
+    yearsAgo_other: 'Neste dia, há {{count}} anos',
+  },
+  calendar: {
+    title: 'Dias anteriores',
+    previousMonth: 'Mês anterior',
+    nextMonth: 'Próximo mês',
+    chooseMonth: 'Escolha um mês',
+    currentMonth: 'Voltar ao mês atual',
+    entries: 'Registros',
+    noEntries: 'Sem registros',
+    coached: 'Com reflexão',
+    emptyTitle: 'Um mês em silêncio',
+    emptyMessage: 'Não há registros em {{month}}.',
+    emptyCurrentTitle: 'Nada ainda neste mês',
+    emptyCurrentMessage: 'Cada dia em que você falar ou escrever aparece aqui.',
+    goToToday: 'Ir para hoje',
+    recordingOnly_one: 'Uma gravação que ainda não virou texto.',
+    recordingOnly_other: 'Gravações que ainda não viraram texto.',
+    reflectionOnly: 'Os registros se foram, mas a reflexão continua aqui.',
+  },
+  search: {
+    label: 'Buscar nos seus registros',
+    placeholder: 'Buscar',
+    clear: 'Limpar a busca',
+    initialTitle: 'Encontre um momento',
+    initialMessage:
+      'Tente um nome, um lugar ou um sentimento. A busca é grátis e não sai deste celular.',
+    emptyDiaryTitle: 'Ainda não há o que buscar',
+    emptyDiaryMessage: 'Depois de falar ou escrever, você encontra suas palavras aqui.',
+    noResultsTitle: 'Nada encontrado',
+    noResultsMessage: 'Confira a grafia ou tente com menos palavras.',
+    moreResults_one: 'Mais de {{count}} registro',
+    moreResults_other: 'Mais de {{count}} registros',
+  },
+  phrase: {
+    overline: 'Uma frase que se repete',
+    title: '“{{phrase}}”',
+    dayCount_one: 'Você disse isto em {{count}} dia.',
+    dayCount_other: 'Você disse isto em {{count}} dias.',
+    changed: 'O registro foi alterado ou apagado depois.',
+  },
+  unreadableDay: 'Não foi possível ler este dia agora.',
+};

@@ -1,0 +1,50 @@
+import type { Catalogue } from '../catalogue';
+
+export const reviews: Catalogue['reviews'] = {
+  overline: 'Olhando de longe',
+  title: 'Balanços',
+  listTitle: 'Seus balanços',
+  emptyTitle: 'Veja o fio que une seus dias',
+  emptyMessage:
+    'Fale em três dias de uma semana. Quando ela terminar, o Sotto pode ligar os pontos.',
+  goToDiary: 'Ir para hoje',
+  week: {
+    label: 'Semana',
+    title: 'Balanço da semana',
+    last: 'Semana passada',
+    ready: 'Sua semana está pronta',
+    waiting: 'Lendo sua semana…',
+    open: 'Balanço da semana, {{period}}',
+  },
+  month: {
+    label: 'Mês',
+    title: 'Balanço do mês',
+    last: 'Mês passado',
+    ready: 'Seu mês está pronto',
+    waiting: 'Lendo seu mês…',
+    open: 'Balanço do mês, {{period}}',
+  },
+  sessionCount_one: '{{count}} reflexão',
+  sessionCount_other: '{{count}} reflexões',
+  activity: '{{days}} · {{sessions}}',
+  missingDays_one: 'Para um balanço, falta {{count}} dia com registros.',
+  missingDays_other: 'Para um balanço, faltam {{count}} dias com registros.',
+  missingSessions_one: 'Ou basta mais {{count}} reflexão.',
+  missingSessions_other: 'Ou bastam mais {{count}} reflexões.',
+  finishDay: 'Encerrar {{date}}',
+  generate: 'Criar',
+  waitingMessage: 'Você pode sair desta tela. O balanço vai esperar na sua lista.',
+  unwritten: 'Este balanço ainda não foi escrito',
+  chartDay_one: '{{date}}, {{count}} registro',
+  chartDay_other: '{{date}}, {{count}} registros',
+  regenerate: {
+    action: 'Criar de novo',
+    title: 'Criar este balanço de novo?',
+    message: 'O novo balanço substitui este e lê seus registros como estão agora.',
+  },
+  delete: {
+    action: 'Apagar balanço',
+    title: 'Apagar este balanço?',
+    message: 'Ele será apagado para sempre. Seus registros e reflexões ficam como estão.',
+  },
+};
