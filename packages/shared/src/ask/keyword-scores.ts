@@ -1,16 +1,8 @@
 import { foldText } from '../text';
 import type { Keyword } from './keywords';
 
-interface KeywordMatches {
-  keyword: Keyword;
-  /** `strength` is between 0 and 1. */
-  matches: { index: number; strength: number }[];
-}
-
 type RelationTest = (index: number, nearbyIndex: number) => boolean;
 
-/** BM25's k1. It is low, so that matching another keyword counts for more than a repeat. */
-const MATCH_SATURATION = 0.3;
 const GENERIC_KEYWORD_WEIGHT = 0.5;
 
 /** A text often continues one near it without naming the subject again. */
@@ -26,48 +18,37 @@ export function scoreByKeywords(
   keywords: Keyword[],
   areRelated: RelationTest = () => false,
 ): Float64Array {
+  const foldedTexts = texts.map(foldText);
   const scores = new Float64Array(texts.length);
   let isSubjectFound = keywords.every((keyword) => keyword.isGeneric);
 
-  for (const { keyword, matches } of findMatches(texts, keywords)) {
-    const rarity = Math.log(1 + (texts.length - matches.length + 0.5) / (matches.length + 0.5));
-    const weight = keyword.isGeneric ? rarity * GENERIC_KEYWORD_WEIGHT : rarity;
-    isSubjectFound ||= matches.length > 0 && !keyword.isGeneric;
+  for (const { isGeneric, occursIn } of keywords) {
+    const matchIndexes: number[] = [];
+    foldedTexts.forEach((text, index) => {
+      if (occursIn(text)) matchIndexes.push(index);
+    });
+    const matchCount = matchIndexes.length;
+    const rarity = Math.log(1 + (texts.length - matchCount + 0.5) / (matchCount + 0.5));
+    const weight = isGeneric ? rarity * GENERIC_KEYWORD_WEIGHT : rarity;
+    isSubjectFound ||= matchCount > 0 && !isGeneric;
 
-    const strengths = shareWithNeighbors(matches, texts.length, areRelated);
-    for (let index = 0; index < scores.length; index += 1) {
-      scores[index] = (scores[index] ?? 0) + weight * (strengths[index] ?? 0);
-    }
+    shareWithNeighbors(matchIndexes, areRelated).forEach((share, index) => {
+      scores[index] = (scores[index] ?? 0) + weight * share;
+    });
   }
   return isSubjectFound ? scores : scores.fill(0);
 }
 
-function findMatches(texts: string[], keywords: Keyword[]): KeywordMatches[] {
-  const results = keywords.map((keyword): KeywordMatches => ({ keyword, matches: [] }));
-  // Each text is folded and scanned in turn, so that no second copy of the diary is held.
-  texts.forEach((text, index) => {
-    const foldedText = foldText(text);
-    results.forEach(({ keyword, matches }) => {
-      const count = keyword.countMatches(foldedText);
-      if (count > 0) matches.push({ index, strength: count / (count + MATCH_SATURATION) });
-    });
-  });
-  return results;
-}
-
-/** A text keeps its strongest claim to a keyword, so that a run of repeats does not add up. */
-function shareWithNeighbors(
-  matches: KeywordMatches['matches'],
-  textCount: number,
-  areRelated: RelationTest,
-): Float64Array {
-  const strengths = new Float64Array(textCount);
-  for (const { index, strength } of matches) {
+/** Returns each text's share of a keyword, by index. Several matching neighbors do not add up. */
+function shareWithNeighbors(matchIndexes: number[], areRelated: RelationTest): Map<number, number> {
+  const sharesByIndex = new Map<number, number>();
+  for (const index of matchIndexes) {
+    sharesByIndex.set(index, 1);
     for (let target = index - NEIGHBOR_DISTANCE; target <= index + NEIGHBOR_DISTANCE; target += 1) {
-      if (target !== index && !areRelated(index, target)) continue;
-      const claim = target === index ? strength : strength * NEIGHBOR_SHARE;
-      if (claim > (strengths[target] ?? 0)) strengths[target] = claim;
+      if (!sharesByIndex.has(target) && areRelated(index, target)) {
+        sharesByIndex.set(target, NEIGHBOR_SHARE);
+      }
     }
   }
-  return strengths;
+  return sharesByIndex;
 }

@@ -2,13 +2,13 @@ import type { LanguageCode } from '../languages/language-code';
 import { getVocabulary } from '../languages/vocabularies';
 import { foldText } from '../text';
 import { JAPANESE_CHARACTER } from './japanese-words';
-import { createMatchCounter, type MatchCounter } from './match-counter';
+import { createWordMatcher, type WordMatcher } from './word-matcher';
 import { splitWords } from './words';
 
 export interface Keyword {
   /** True for a word such as "go", whose presence does not show that an entry is relevant. */
   isGeneric: boolean;
-  countMatches: MatchCounter;
+  occursIn: WordMatcher;
 }
 
 /** English negations and verb endings, whose pieces ("ca", "ve") would pass for words. */
@@ -25,7 +25,7 @@ export function extractKeywords(question: string, lang: LanguageCode): Keyword[]
     const forms = vocabulary.listForms(word);
     keywordsByStem.set(vocabulary.stem(word), {
       isGeneric: forms.some((form) => vocabulary.genericStems.has(vocabulary.stem(form))),
-      countMatches: createMatchCounter(forms, vocabulary),
+      occursIn: createWordMatcher(forms, vocabulary),
     });
   }
   return [...keywordsByStem.values()];

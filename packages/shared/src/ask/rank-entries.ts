@@ -13,16 +13,21 @@ export function rankEntries(
 
   const texts = entries.map(({ dayKey, text }) => {
     const topics = topicsByDayKey?.get(dayKey);
-    return topics ? [text, ...topics].join('\n') : text;
+    return topics ? `${text}\n${topics.join('\n')}` : text;
   });
   const areOnSameDay = (index: number, nearbyIndex: number): boolean =>
     entries[index]?.dayKey === entries[nearbyIndex]?.dayKey;
   const scores = scoreByKeywords(texts, keywords, areOnSameDay);
 
-  return entries
-    .map((entry, index) => ({ entry, score: scores[index] ?? 0 }))
-    .filter(({ score }) => score > 0)
-    .sort((left, right) => left.score - right.score)
-    .reverse()
-    .map(({ entry }) => entry);
+  // Thousands of entries can match, but they have few distinct scores, so only those are sorted.
+  const entriesByScore = new Map<number, AskSourceEntry[]>();
+  entries.forEach((entry, index) => {
+    const score = scores[index] ?? 0;
+    if (score === 0) return;
+    if (!entriesByScore.has(score)) entriesByScore.set(score, []);
+    entriesByScore.get(score)?.push(entry);
+  });
+  return [...entriesByScore]
+    .sort(([leftScore], [rightScore]) => rightScore - leftScore)
+    .flatMap(([, tiedEntries]) => tiedEntries.reverse());
 }

@@ -134,6 +134,26 @@ describe('dates', { timeout: 60_000 }, () => {
     expect(selectIds('Where did I travel last month?', entries)).toContain('lisbon');
   });
 
+  test.each([
+    ['three months ago', 102],
+    ['two years ago', 850],
+  ])('"%s" reaches an entry outside the week around that day', (phrase, daysAgo) => {
+    const entries = [buildEntry('near', daysAgo, 'Fine.'), buildEntry('recent', 1, 'Fine.')];
+    expect(selectIds(`How was I ${phrase}?`, entries)).toEqual(['near']);
+  });
+
+  test('"a year ago" keeps the week around that day when the months around it match', () => {
+    const entries = [
+      buildEntry('anniversary', 365, 'Risotto.'),
+      ...buildDailyEntries(100, 'I ate soup.', { firstDaysAgo: 200 }),
+    ];
+    expect(selectIds('What did I eat a year ago?', entries)).toContain('anniversary');
+  });
+
+  test('"three days ago" is exact', () => {
+    expect(selectIds('How was I three days ago?', [buildEntry('a', 4, 'Fine.')])).toEqual([]);
+  });
+
   test('"last week" also reaches the days since that week ended', () => {
     expect(selectIds('How was last week?', [buildEntry('today', 0, 'Fine.')])).toEqual(['today']);
   });

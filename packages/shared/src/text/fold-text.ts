@@ -1,12 +1,11 @@
-/** What can need more than lowercasing: the backtick, and all that is not printable ASCII. */
-const SPECIAL_RUN_PATTERN = /[^ -_a-~]+/g;
+// An interpreter scans for one range of characters faster than for several.
+const NON_ASCII_RUN_PATTERN = /[\u0080-\uffff]+/g;
 
 /** Spelling variants that Unicode normalization keeps apart. */
 const REPLACEMENTS: Record<string, string> = {
   '’': "'",
   '‘': "'",
   ʼ: "'",
-  '`': "'",
   ß: 'ss',
   œ: 'oe',
   æ: 'ae',
@@ -19,7 +18,7 @@ const foldingsByCharacter = new Map<string, string>();
 
 /** Removes differences of case, accents, character width and apostrophe style, for matching. */
 export function foldText(text: string): string {
-  return text.replace(SPECIAL_RUN_PATTERN, foldRunCached).toLowerCase();
+  return text.replace(NON_ASCII_RUN_PATTERN, foldRunCached).toLowerCase().replaceAll('`', "'");
 }
 
 function foldRunCached(run: string): string {

@@ -17,6 +17,8 @@ export interface DateExpression {
   resolve: (anchorDayKey: DayKey) => DayRange | null;
   /** For "two years ago", the whole calendar year, as in "the summer two years ago". */
   calendarPeriod?: DateExpression;
+  /** For "two years ago", the days from half a unit before to half a unit after. */
+  approximateRange?: DayRange;
   isPreviousPeriod?: boolean;
 }
 

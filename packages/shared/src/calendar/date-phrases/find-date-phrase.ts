@@ -20,6 +20,8 @@ export interface DatePhrase {
   textWithoutPhrase: string;
   /** True for "last week" and "last month". `range` is still the calendar period. */
   isPreviousPeriod: boolean;
+  /** For "three months ago" and "two years ago", the wider range that the speaker may mean. */
+  approximateRange?: DayRange;
 }
 
 interface Candidate extends TokenSpan {
@@ -73,6 +75,7 @@ export function findDatePhrase(query: DatePhraseQuery): DatePhrase | null {
     range: longest.range,
     textWithoutPhrase: `${textBefore.trimEnd()} ${textAfter}`.trim(),
     isPreviousPeriod: longest.date.isPreviousPeriod ?? false,
+    approximateRange: longest.date.approximateRange,
   };
 }
 

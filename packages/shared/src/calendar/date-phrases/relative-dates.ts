@@ -1,5 +1,5 @@
 import type { DateUnit } from '../../languages/date-phrase-table';
-import { shiftDayKey, type DayKey } from '../day-key';
+import { shiftDayKey, type DayKey, type DayRange } from '../day-key';
 import {
   countRangeDays,
   createFixedDate,
@@ -63,8 +63,12 @@ export function evaluateUnitsAgo(input: RuleInput): DateExpression | null {
     input.referenceDayKey,
   );
   const margin = input.units.includes('day') ? 0 : APPROXIMATION_DAYS;
+  const halfUnit = Math.floor(Math.min(...spans.map(({ unit }) => UNIT_DAY_COUNTS[unit])) / 2);
+  const getRangeAround = (dayCount: number): DayRange =>
+    createRange(shiftDayKey(dayKey, -dayCount), shiftDayKey(dayKey, dayCount));
   return {
-    ...createFixedDate(createRange(shiftDayKey(dayKey, -margin), shiftDayKey(dayKey, margin))),
+    ...createFixedDate(getRangeAround(margin)),
+    approximateRange: halfUnit > margin ? getRangeAround(halfUnit) : undefined,
     calendarPeriod: spans.length === 1 ? createPastPeriod(firstSpan, input) : undefined,
   };
 }

@@ -1,45 +1,43 @@
 import type { Vocabulary } from '../languages/vocabularies';
 
-/** Counts one word's forms in folded text. A word that only contains the stem counts in part. */
-export type MatchCounter = (foldedText: string) => number;
+/** Tells whether folded text holds one of a word's forms. */
+export type WordMatcher = (foldedText: string) => boolean;
 
 /** A shorter stem begins too many unrelated words: "car" in "career". */
 const MIN_PARTIAL_STEM_LENGTH = 4;
-const PARTIAL_MATCH_WEIGHT = 0.5;
-
-/** Japanese words and emoji have no spaces around them, so they match anywhere. */
-export function createMatchCounter(forms: string[], vocabulary: Vocabulary): MatchCounter {
-  if (forms.every((form) => isLetterAt(form, 0))) return createWordCounter(forms, vocabulary);
-  return (text) => forms.reduce((count, form) => count + text.split(form).length - 1, 0);
-}
 
 /**
  * `indexOf` runs natively on the phone, while tokenizing would be interpreted. So the text is
  * scanned for the first letters of each form, and only the words found there are stemmed.
  */
-function createWordCounter(forms: string[], vocabulary: Vocabulary): MatchCounter {
+export function createWordMatcher(forms: string[], vocabulary: Vocabulary): WordMatcher {
+  // Japanese words and emoji have no spaces around them, so they match anywhere.
+  if (!forms.every((form) => isLetterAt(form, 0))) {
+    return (text) => forms.some((form) => text.includes(form));
+  }
   const prefixes = listScanPrefixes(forms, vocabulary);
-  const weighWord = createWordWeigher(forms, vocabulary);
+  const isForm = createFormTest(forms, vocabulary);
 
   return (text) => {
-    let count = 0;
-    for (const prefix of prefixes) {
+    // This runs for every entry, and an interpreter allocates an iterator for each `for...of`.
+    for (let index = 0; index < prefixes.length; index += 1) {
+      const prefix = prefixes[index] ?? '';
       let start = text.indexOf(prefix);
       while (start !== -1) {
         let end = start + prefix.length;
         if (vocabulary.hasCompounds || !isLetterAt(text, start - 1)) {
           while (isLetterAt(text, start - 1)) start -= 1;
           while (isLetterAt(text, end)) end += 1;
-          count += weighWord(text.slice(start, end));
+          if (isForm(text.slice(start, end))) return true;
         }
         start = text.indexOf(prefix, end);
       }
     }
-    return count;
+    return false;
   };
 }
 
-/** No prefix begins with another, so that no word is counted twice. */
+/** No prefix begins with another, so that no word is examined twice. */
 function listScanPrefixes(forms: string[], { stem }: Vocabulary): string[] {
   const prefixes = forms.flatMap((form) => {
     // A stem's last letter can differ from the word's: "babi" for "baby".
@@ -52,23 +50,20 @@ function listScanPrefixes(forms: string[], { stem }: Vocabulary): string[] {
   );
 }
 
-function createWordWeigher(forms: string[], vocabulary: Vocabulary): (word: string) => number {
+/** A word that begins with a long stem passes too, as does a compound that contains one. */
+function createFormTest(forms: string[], vocabulary: Vocabulary): (word: string) => boolean {
   const stems = forms.map(vocabulary.stem);
   const longStems = stems.filter((stem) => stem.length >= MIN_PARTIAL_STEM_LENGTH);
-  const weightsByWord = new Map<string, number>();
+  const resultsByWord = new Map<string, boolean>();
 
-  const computeWeight = (word: string): number => {
-    if (stems.includes(vocabulary.stem(word))) return 1;
-    const isPartialMatch = longStems.some((stem) =>
+  const testWord = (word: string): boolean =>
+    longStems.some((stem) =>
       vocabulary.hasCompounds ? word.includes(stem) : word.startsWith(stem),
-    );
-    return isPartialMatch ? PARTIAL_MATCH_WEIGHT : 0;
-  };
+    ) || stems.includes(vocabulary.stem(word));
 
   return (word) => {
-    const weight = weightsByWord.get(word) ?? computeWeight(word);
-    weightsByWord.set(word, weight);
-    return weight;
+    if (!resultsByWord.has(word)) resultsByWord.set(word, testWord(word));
+    return resultsByWord.get(word) === true;
   };
 }
 
