@@ -11,6 +11,7 @@ import { createClient, createWallet, expireReservations } from '../test/client';
 import { startProvider } from '../test/provider';
 import { startRelay } from '../test/relay';
 import { startRelayProcess } from '../test/relay-process';
+import { buildCoachRequest } from '../test/requests';
 
 async function startProcessWithHeldCall() {
   const provider = await startProvider();
@@ -69,6 +70,19 @@ test('closing drops a connection whose request never ends', async () => {
   await Promise.all([app.close(), once(socket, 'close')]);
 
   expect(socket.bytesRead).toBe(0);
+});
+
+test("the process prints no diary text, even with the provider client's debug log requested", async () => {
+  const { config } = await startProvider();
+  const { url, waitForOutput, getOutput } = await startRelayProcess(config, {
+    OPENAI_LOG: 'debug',
+  });
+  const wallet = await createWallet(url, { isInTrial: true });
+
+  await wallet.post('/v1/coach', buildCoachRequest('ZQXMARKER walked by the river.'));
+  await waitForOutput(/"route":"\/v1\/coach","status":200/);
+
+  expect(getOutput()).not.toMatch(/ZQXMARKER|chat\/completions/);
 });
 
 test('the production entry has no development controls and refuses development receipts', async () => {

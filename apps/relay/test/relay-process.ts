@@ -8,7 +8,7 @@ import { inject, onTestFinished, vi } from 'vitest';
 export async function startRelayProcess(providerConfig, environment = {}) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: fileURLToPath(new URL('..', import.meta.url)),
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       DATABASE_URL: inject('databaseUrl'),
       HOST: '127.0.0.1',
@@ -24,8 +24,10 @@ export async function startRelayProcess(providerConfig, environment = {}) {
   const exitCode = once(child, 'exit').then(([code]) => code);
 
   let output = '';
-  child.stdout.on('data', (chunk) => (output += chunk));
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (chunk) => (output += chunk));
+  child.stderr.pipe(process.stderr);
   const waitForOutput = (pattern) => vi.waitUntil(() => pattern.exec(output), 50_000);
   const [url] = await waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
-  return { url, child, exitCode, waitForOutput };
+  return { url, child, exitCode, waitForOutput, getOutput: () => output };
 }

@@ -13,17 +13,21 @@ test('requires the Idempotency-Key header', async () => {
   expect((await wallet.postCoach({ key: '' })).body.code).toBe('invalid_request');
 });
 
-test('runs one of several concurrent calls with one key, and responds 409 to the rest', async () => {
-  const { wallet, provider } = await startRelayWithWallet({ credits: 3 });
-  const releaseReplies = provider.holdReplies();
-  const firstCall = wallet.postCoach({ key });
-  await provider.waitForRequests(1);
+test.each([3, 10])(
+  'responds with 409 to a key that is in progress, from a balance of %i',
+  async (credits) => {
+    const { wallet, provider } = await startRelayWithWallet({ credits });
+    const releaseReplies = provider.holdReplies();
+    const firstCall = wallet.postCoach({ key });
+    await provider.waitForRequests(1);
 
-  const repeats = await Promise.all([wallet.postCoach({ key }), wallet.postCoach({ key })]);
-  releaseReplies();
+    const repeats = await Promise.all([wallet.postCoach({ key }), wallet.postCoach({ key })]);
+    releaseReplies();
 
-  expect(countStatuses([await firstCall, ...repeats])).toEqual({ 200: 1, 409: 2 });
-});
+    expect(countStatuses([await firstCall, ...repeats])).toEqual({ 200: 1, 409: 2 });
+    expect(await wallet.getCredits()).toBe(credits - 3);
+  },
+);
 
 test('delivers a settled call again with an empty balance', async () => {
   const { wallet } = await startRelayWithWallet({ credits: 3 });

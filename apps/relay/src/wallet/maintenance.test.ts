@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { expireReservations, queryDatabase } from '../../test/client';
+import { createClient, expireReservations, queryDatabase } from '../../test/client';
 import { startRelay, startRelayWithWallet } from '../../test/relay';
 import { runTransaction } from '../database/database';
 import { runMaintenance } from './maintenance';
@@ -79,6 +79,23 @@ test('a call that fails after its reservation expired is not refunded twice', as
   await finishCall();
 
   expect(await wallet.getCredits()).toBe(10);
+});
+
+test('an expired call that fails does not refund the retry of its key', async () => {
+  const { app, provider, wallet, finishCall } = await startHeldCall();
+  await expireReservations(wallet);
+  await runMaintenance(app.database);
+  const retryRelay = await startRelay();
+  const releaseRetry = retryRelay.provider.holdReplies();
+  const retry = createClient(retryRelay.url, wallet.token).postCoach({ key: 'held' });
+  await retryRelay.provider.waitForRequests(1);
+
+  provider.replaceReplies((reply) => reply.status(500).send());
+  await finishCall();
+  releaseRetry();
+  await retry;
+
+  expect(await wallet.getCredits()).toBe(7);
 });
 
 test('a call that succeeds after its reservation expired reports no charge', async () => {

@@ -1,8 +1,18 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
 
+import { expect, test, vi } from 'vitest';
+
+import { queryDatabase } from '../../test/client';
 import { buildCompletion } from '../../test/provider';
 import { startRelayWithWallet } from '../../test/relay';
 import { buildAskRequest } from '../../test/requests';
+import { runTransaction } from '../database/database';
+import { lockWallet } from './wallets';
+
+function waitUntilLockIsAwaited(transaction) {
+  const statement = 'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+  return vi.waitUntil(async () => (await transaction.execute(statement)).rowCount > 0, 10_000);
+}
 
 test.each([
   ['serverError', 502, 'provider_failed'],
@@ -66,4 +76,22 @@ test('refunds when the client disconnects', async () => {
 
   await expect(call).rejects.toThrow();
   await expect.poll(wallet.getCredits, { timeout: 10_000 }).toBe(10);
+});
+
+test('refunds when the client disconnects while its credits are being reserved', async () => {
+  const { app, wallet } = await startRelayWithWallet({ credits: 10 });
+  const controller = new AbortController();
+  const readCharges = () =>
+    queryDatabase('SELECT state FROM charges WHERE user_id = $1', [wallet.userId]);
+
+  await runTransaction(app.database, async (transaction) => {
+    await lockWallet(transaction, wallet.userId);
+    const call = wallet.postCoach({ signal: controller.signal });
+    const [, serverResponse] = await once(app.server, 'request');
+    await waitUntilLockIsAwaited(transaction);
+    controller.abort();
+    await Promise.allSettled([call, once(serverResponse, 'close')]);
+  });
+
+  await expect.poll(readCharges, { timeout: 10_000 }).toEqual([{ state: 'refunded' }]);
 });
