@@ -7,7 +7,7 @@ export const settings: Catalogue['settings'] = {
   rows: {
     skill: 'Fähigkeit',
     goals: 'Ziele',
-    intro: 'Deine Vorstellung',
+    intro: 'Vorstellung',
     export: 'Als JSON exportieren',
     backup: 'Backup',
     restore: 'Tagebuch importieren',

@@ -5,7 +5,7 @@ export const profile: Catalogue['profile'] = {
   skillSubtitle: 'Elige una opción. Puedes cambiarla cuando quieras.',
   skills: {
     selfAwareness: { name: 'Conocerte', description: 'Ver tus patrones' },
-    selfCompassion: { name: 'Autocompasión', description: 'Estar de tu lado' },
+    selfCompassion: { name: 'Quererte', description: 'Estar de tu lado' },
     presence: { name: 'Presencia', description: 'Estar donde estás' },
     boundaries: { name: 'Límites', description: 'Decir no con cariño' },
     courage: { name: 'Valentía', description: 'Atreverte con lo difícil' },

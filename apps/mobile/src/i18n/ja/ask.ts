@@ -17,12 +17,13 @@ export const ask: UninflectedCatalogue['ask'] = {
   suggestions: {
     topic: '「{{topic}}」について何を話した？',
     lastWeek: '先週はどんなことがあった？',
-    lastMonth: '先月は何を考えていた？',
+    lastMonth: '先月はどうだった？',
     thisWeek: '今週はどうだった？',
-    today: '今日はどんなことを感じた？',
+    today: '今日はどんなことがあった？',
     month: '{{month}}には何があった？',
   },
   waiting: 'これまでの日々をたどっています…',
+  answered: '答えが届きました',
   unanswered:
     'まだ回答がありません。もう一度試しても、クレジットが二重に使われることはありません。',
   noMatch: 'それについての記録は見つかりませんでした。',

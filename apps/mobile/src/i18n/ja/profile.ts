@@ -1,8 +1,8 @@
 import type { UninflectedCatalogue } from '../catalogue';
 
 export const profile: UninflectedCatalogue['profile'] = {
-  skillTitle: 'どんな力を育てたいですか？',
-  skillSubtitle: 'ひとつ選んでください。いつでも変えられます。',
+  skillTitle: '育てたい力は？',
+  skillSubtitle: 'ひとつ選びます。あとから変えられます。',
   skills: {
     selfAwareness: { name: '自己理解', description: '自分のくせに気づく' },
     selfCompassion: { name: '自分への優しさ', description: '自分の味方でいる' },
