@@ -27,8 +27,10 @@ import { sendRequest, type RelayRequest } from './send-request';
 const PAID_CALL_TIMEOUT_MS = 150_000;
 // Allows an upload at 64 kbit/s, twice the recording's bit rate.
 const UPLOAD_TIMEOUT_MS_PER_AUDIO_SECOND = 500;
-const CONFLICT_RETRY_DELAY_MS = 3000;
-const MAX_CONFLICT_RETRY_COUNT = 20;
+// The relay may wait 30 s for a store to verify a receipt.
+const WALLET_CHANGE_TIMEOUT_MS = 45_000;
+// Together these outlast the reservation of a relay instance that was killed, which is 135 s.
+const CONFLICT_RETRY_DELAYS_MS = [3000, 6000, 12_000, 24_000, 48_000, 48_000];
 
 export interface AudioUpload {
   audio: UploadPart;
@@ -83,10 +85,9 @@ export function createRelayClient(options: RelayClientOptions): RelayClient {
       return reply;
     } catch (error) {
       if (hasErrorCode(error, 'insufficient_credits')) onBalanceChange();
-      if (!hasErrorCode(error, 'call_in_progress') || retryCount >= MAX_CONFLICT_RETRY_COUNT) {
-        throw error;
-      }
-      await new Promise((resolve) => setTimeout(resolve, CONFLICT_RETRY_DELAY_MS));
+      const retryDelayMs = CONFLICT_RETRY_DELAYS_MS[retryCount];
+      if (!hasErrorCode(error, 'call_in_progress') || retryDelayMs === undefined) throw error;
+      await new Promise((resolve) => setTimeout(resolve, retryDelayMs));
       return sendPaid(request, retryCount + 1);
     }
   }
@@ -99,7 +100,13 @@ export function createRelayClient(options: RelayClientOptions): RelayClient {
   }
 
   function postToWallet(path: string, body: unknown): Promise<Wallet> {
-    return sendAuthorized({ method: 'POST', path, body, replySchema: walletSchema });
+    return sendAuthorized({
+      method: 'POST',
+      path,
+      body,
+      timeoutMs: WALLET_CHANGE_TIMEOUT_MS,
+      replySchema: walletSchema,
+    });
   }
 
   return {

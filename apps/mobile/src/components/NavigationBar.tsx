@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, SIZES, SPACING } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useNavigateToDiary } from './use-navigate-to-diary';
-
-/** A screen that was opened by a link has nothing beneath it, so it returns to the diary. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { useNavigateBack } from './use-navigation';
 
 interface NavigationBarProps {
   title?: string;
@@ -24,17 +17,11 @@ interface NavigationBarProps {
 
 export function NavigationBar({ title, children, trailing }: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
-  const navigateToDiary = useNavigateToDiary();
-
-  // A link can open this screen before onboarding, when `navigateBack` has no diary to return to.
-  function handleBack(): void {
-    if (router.canGoBack()) router.back();
-    else navigateToDiary();
-  }
+  const navigateBack = useNavigateBack();
 
   return (
     <View style={styles.bar}>
-      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={handleBack} />
+      <IconButton label={t('common.back')} icon={ChevronLeft} onPress={navigateBack} />
       <View style={styles.middle}>
         {title && (
           <Text

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { CenteredMessage } from './Message';
 import { NavigationBar } from './NavigationBar';
 import { ScrollScreen } from './ScrollScreen';
-import { useNavigateToDiary } from './use-navigate-to-diary';
+import { useNavigateToDiary } from './use-navigation';
 
 /** For a link that matches no route, and for a record that has been deleted. */
 export function NotFoundScreen(): ReactElement {

@@ -23,7 +23,11 @@ export function PageTitle({ overline, title, subtitle, trailing }: PageTitleProp
         <Text variant="display" role="heading">
           {title}
         </Text>
-        {subtitle && <Text color="textMuted">{subtitle}</Text>}
+        {subtitle && (
+          <Text color="textMuted" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {trailing}
     </View>
@@ -42,5 +46,6 @@ export function GroupTitle({ title }: { title: string }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: { flex: 1, gap: SPACING.xs },
+  subtitle: { marginBottom: SPACING.sm },
   groupTitle: { marginTop: SPACING.md },
 });

@@ -36,6 +36,15 @@ function RowContent(props: RowContentProps & { children?: ReactNode }): ReactEle
   );
 }
 
+/** States something, and is no control. */
+export function FactRow(content: RowContentProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <RowContent {...content} />
+    </View>
+  );
+}
+
 interface ActionRowProps extends RowContentProps {
   onPress: () => void;
   /** The current setting, shown on the right. */

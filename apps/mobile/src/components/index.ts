@@ -31,4 +31,4 @@ export * from './ToastLayer';
 export * from './Touchable';
 export * from './use-announcement';
 export * from './use-disclosure';
-export * from './use-navigate-to-diary';
+export * from './use-navigation';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Callout,
-  Message,
   NavigationBar,
+  PageTitle,
   presentToast,
   RowGroup,
   ScrollScreen,
@@ -51,12 +51,20 @@ export function AppLockScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('appLock.title')} />}>
-      <Message icon={Lock} title={t('appLock.heading')} message={t('appLock.introduction')}>
-        <RowGroup>
-          <SwitchRow label={t('appLock.toggle')} isOn={isAppLockEnabled} onChange={handleChange} />
-        </RowGroup>
-      </Message>
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle
+        overline={t('appLock.title')}
+        title={t('appLock.heading')}
+        subtitle={t('appLock.introduction')}
+      />
+      <RowGroup>
+        <SwitchRow
+          icon={Lock}
+          label={t('appLock.toggle')}
+          isOn={isAppLockEnabled}
+          onChange={handleChange}
+        />
+      </RowGroup>
       {isPasscodeMissing ? (
         <Callout icon={KeyRound} tone="accent" title={t('appLock.noPasscodeTitle')}>
           <Text>{t('appLock.noPasscodeMessage')}</Text>

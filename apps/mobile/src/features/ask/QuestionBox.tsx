@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CharacterCounter, IconButton, Text, TextField } from '@/components';
-import { useBalance } from '@/features/credits';
+import { useHasTrialEnded } from '@/features/credits';
 import { useRuntime } from '@/runtime';
 import { SPACING } from '@/theme';
 import { preloadDiary } from './answer-question';
@@ -21,7 +21,7 @@ interface QuestionBoxProps {
 export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useRuntime();
-  const isTrialOver = useBalance()?.trialDaysLeft === 0;
+  const hasTrialEnded = useHasTrialEnded();
   const [text, setText] = useState('');
   const question = text.trim();
   const canSubmit = !isWaiting && question !== '' && question.length <= MAX_QUESTION_LENGTH;
@@ -55,7 +55,7 @@ export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactEle
           onPress={handleSubmit}
         />
       </View>
-      {isTrialOver && (
+      {hasTrialEnded && (
         <Text variant="caption" color="textMuted" isCentered>
           {t('ask.cost', { count: CREDIT_COSTS.ask })}
         </Text>

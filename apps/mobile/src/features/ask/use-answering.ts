@@ -39,7 +39,8 @@ export function useAnswering(): Answering {
     mutate(input, {
       onError: handleCallError,
       onSuccess(answer) {
-        if (!isNoMatch(answer)) announceMessage(answer.text);
+        // The answer itself is not read out, because the app may have locked meanwhile.
+        if (!isNoMatch(answer)) announceMessage(t('ask.answered'));
         else if (input.scope === 'recent') presentToast(t('ask.noRecentEntries'));
         else announceMessage(t('ask.noMatch'));
       },

@@ -1,22 +1,19 @@
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Mic from 'lucide-react-native/icons/mic';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   ActionRow,
   Banner,
-  Card,
   GroupTitle,
   NavigationBar,
+  PageTitle,
   RowGroup,
   ScrollScreen,
-  Text,
 } from '@/components';
-import { SPACING } from '@/theme';
 import { BackupSettings } from './BackupSettings';
 import { ExportButton } from './ExportButton';
 import { useDiaryCounts } from './use-backup-queries';
@@ -26,23 +23,20 @@ export function DataScreen(): ReactElement {
   const recordingCount = useDiaryCounts().data?.recordings ?? 0;
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('backup.title')} />}>
-      <Card>
-        <Text variant="headline" role="heading">
-          {t('backup.export.title')}
-        </Text>
-        <Text color="textMuted">{t('backup.export.explanation')}</Text>
-        <View style={styles.exportActions}>
-          {recordingCount > 0 && (
-            <Banner
-              icon={Mic}
-              tone="accent"
-              message={t('backup.export.recordingsLeftOut', { count: recordingCount })}
-            />
-          )}
-          <ExportButton label={t('backup.export.action')} />
-        </View>
-      </Card>
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle
+        overline={t('backup.title')}
+        title={t('backup.export.title')}
+        subtitle={t('backup.export.explanation')}
+      />
+      {recordingCount > 0 && (
+        <Banner
+          icon={Mic}
+          tone="accent"
+          message={t('backup.export.recordingsLeftOut', { count: recordingCount })}
+        />
+      )}
+      <ExportButton label={t('backup.export.action')} />
 
       <GroupTitle title={t('backup.file.title')} />
       <BackupSettings />
@@ -56,7 +50,7 @@ export function DataScreen(): ReactElement {
           onPress={() => router.push('/restore')}
         />
         <ActionRow
-          icon={Trash2}
+          icon={Trash}
           label={t('backup.wipe.title')}
           isDestructive
           onPress={() => router.push('/settings/delete')}
@@ -65,7 +59,3 @@ export function DataScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  exportActions: { gap: SPACING.md, marginTop: SPACING.sm },
-});

@@ -3,13 +3,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Coins from 'lucide-react-native/icons/coins';
 import Mic from 'lucide-react-native/icons/mic';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   ConfirmationSheet,
+  FactRow,
   GroupTitle,
   NavigationBar,
   PageTitle,
@@ -22,7 +23,6 @@ import {
 import { useBalance } from '@/features/credits';
 import { useRuntime } from '@/runtime';
 import { ExportButton } from './ExportButton';
-import { FactRow } from './FactRow';
 import { useDiaryCounts } from './use-backup-queries';
 import { beginWipe } from './wipe';
 
@@ -43,7 +43,7 @@ function LossList(): ReactElement {
           icon={Mic}
           label={t('backup.wipe.recordings', { count: recordings })}
           description={t('backup.wipe.recordingsDescription')}
-          isWarning
+          isDestructive
         />
       )}
       {balance?.credits !== 0 && (
@@ -55,7 +55,7 @@ function LossList(): ReactElement {
               : t('backup.wipe.unknownCredits')
           }
           description={t('backup.wipe.creditsDescription')}
-          isWarning
+          isDestructive
         />
       )}
       <FactRow
@@ -101,7 +101,7 @@ export function DeleteDataScreen(): ReactElement {
       <ConfirmationSheet
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}
-        icon={Trash2}
+        icon={Trash}
         title={t('backup.wipe.confirmTitle')}
         message={t('backup.wipe.confirmMessage')}
         confirmLabel={t('backup.wipe.confirm')}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,16 +9,17 @@ import {
   Button,
   Callout,
   ConfirmationSheet,
-  navigateBack,
   presentToast,
   Text,
   useDisclosure,
+  useNavigateBack,
 } from '@/components';
 import { useRuntime } from '@/runtime';
 import { SPACING } from '@/theme';
 import { discardBackup } from './backup-sync';
 
 export function FoundBackupCard({ onRestore }: { onRestore: () => void }): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const runtime = useRuntime();
   const confirmation = useDisclosure();
@@ -43,7 +44,7 @@ export function FoundBackupCard({ onRestore }: { onRestore: () => void }): React
       <ConfirmationSheet
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}
-        icon={Trash2}
+        icon={Trash}
         title={t('backup.found.discardTitle')}
         message={t('backup.found.discardMessage')}
         confirmLabel={t('backup.found.discardConfirm')}

@@ -4,8 +4,15 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, GroupTitle, NavigationBar, PageTitle, RowGroup, ScrollScreen } from '@/components';
-import { FactRow } from './FactRow';
+import {
+  Button,
+  FactRow,
+  GroupTitle,
+  NavigationBar,
+  PageTitle,
+  RowGroup,
+  ScrollScreen,
+} from '@/components';
 import { FoundBackupCard } from './FoundBackupCard';
 import { useHasUnrestoredBackup } from './use-backup-queries';
 

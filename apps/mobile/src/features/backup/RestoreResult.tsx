@@ -14,16 +14,16 @@ import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
+  FactRow,
   GroupTitle,
   Message,
-  navigateBack,
   RowGroup,
   ScrollScreen,
   useAnnouncement,
+  useNavigateBack,
 } from '@/components';
 import { sumRecordCounts } from '@/storage/diary-records';
 import { SPACING } from '@/theme';
-import { FactRow } from './FactRow';
 import type { RestoreSummary } from './restore-diary';
 import { useHasPendingCreditTransfer } from './use-backup-queries';
 
@@ -35,6 +35,7 @@ const RECORD_KINDS = [
 ] as const;
 
 export function RestoreResult({ summary }: { summary: RestoreSummary }): ReactElement {
+  const navigateBack = useNavigateBack();
   const { addedCounts, duplicateRecordCount, skippedRecordCount, hasRestoredProfile } = summary;
   const { t } = useTranslation();
   const hasPendingTransfer = useHasPendingCreditTransfer();

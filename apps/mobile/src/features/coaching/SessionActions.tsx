@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ConfirmationSheet, MenuButton, navigateBack, useDisclosure } from '@/components';
+import { Chip, ConfirmationSheet, MenuButton, useDisclosure, useNavigateBack } from '@/components';
 import { SKILL_ICONS } from '@/features/profile';
 import { ReportSheet } from '@/features/safety';
 import { useRecordMutation } from '@/runtime';
@@ -13,6 +13,7 @@ import { deleteSession } from '@/storage/sessions';
 
 /** The skill that shaped the session, and its menu. */
 export function SessionActions({ session }: { session: Session }): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const report = useDisclosure();
   const deletion = useDisclosure();

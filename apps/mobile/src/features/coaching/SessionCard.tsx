@@ -5,8 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/relay-error';
 import { Banner, Callout, Text } from '@/components';
+import { isPromptedError } from '@/features/credits';
 import { useDayEntries } from '@/features/entries';
 import { describeCallError } from '@/runtime';
 import { ReflectionParagraph } from './ReflectionParagraph';
@@ -32,8 +32,7 @@ export function SessionCard({ dayKey }: { dayKey: DayKey }): ReactElement | null
     );
   }
   if (!session) {
-    // These two have opened a prompt of their own.
-    if (!error || hasErrorCode(error, 'insufficient_credits', 'consent_required')) return null;
+    if (!error || isPromptedError(error)) return null;
     return <Banner icon={TriangleAlert} message={describeCallError(error)} onPress={openSession} />;
   }
 

@@ -10,10 +10,10 @@ import {
   Button,
   Card,
   Message,
-  navigateBack,
   NavigationBar,
   ScrollScreen,
   TextLink,
+  useNavigateBack,
 } from '@/components';
 import { useIsOnline, useProfile } from '@/runtime';
 import { useServices } from '@/services';
@@ -24,6 +24,7 @@ import { PurchaseFooter } from './PurchaseFooter';
 import { usePurchase } from './use-purchase';
 
 export function BuyCreditsScreen(): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const { billing, system } = useServices();
   const { onboarded } = useProfile();
@@ -46,7 +47,7 @@ export function BuyCreditsScreen(): ReactElement {
       if (!isCredited) return;
       system.playHaptic('success');
       navigateBack();
-    }, [isCredited, system]),
+    }, [isCredited, navigateBack, system]),
   );
 
   return (

@@ -11,6 +11,7 @@ import {
   Button,
   Callout,
   NavigationBar,
+  PageTitle,
   QueryFallback,
   ScrollScreen,
   Text,
@@ -64,12 +65,10 @@ export function RecoveryScreen(): ReactElement {
   const installId = installIdQuery.data;
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('credits.recovery.title')} />}>
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle title={t('credits.recovery.title')} subtitle={t('credits.recovery.explanation')} />
       {installId ? (
         <>
-          <Text color="textMuted" style={styles.explanation}>
-            {t('credits.recovery.explanation')}
-          </Text>
           <RecoveryCodeCard installId={installId} />
           <TransferCard ownInstallId={installId} />
         </>
@@ -81,6 +80,5 @@ export function RecoveryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  explanation: { marginVertical: SPACING.xs },
   card: { gap: SPACING.md },
 });

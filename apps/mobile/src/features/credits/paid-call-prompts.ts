@@ -26,6 +26,11 @@ export function useBuyPrompt(): PaidCallPrompts['openBuyPrompt'] {
   return usePaidCallPrompts().openBuyPrompt;
 }
 
+/** True for the errors that `usePaidCallErrorHandler` answers with a prompt of their own. */
+export function isPromptedError(error: unknown): boolean {
+  return hasErrorCode(error, 'insufficient_credits', 'consent_required');
+}
+
 /** Returns a handler that opens a prompt for missing credits or consent, and ignores the rest. */
 export function usePaidCallErrorHandler(operation: PaidOperation): (error: unknown) => void {
   const { openBuyPrompt, openConsentPrompt } = usePaidCallPrompts();

@@ -30,10 +30,15 @@ export function useBalance(): Balance | null {
   );
 }
 
+/** False while the balance is unknown. */
+export function useHasTrialEnded(): boolean {
+  return useBalance()?.trialDaysLeft === 0;
+}
+
 /** Returns a function that adds the cost to a paid button's label once the trial has ended. */
 export function useCostLabel(): (label: string, cost: number) => string {
   const { t } = useTranslation();
-  const hasTrialEnded = useBalance()?.trialDaysLeft === 0;
+  const hasTrialEnded = useHasTrialEnded();
   return (label, cost) =>
     hasTrialEnded ? t('credits.labelWithCost', { label, count: cost }) : label;
 }

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDisclosure } from '@/components';
 import { useFinishDay } from '@/features/coaching';
-import { useBalance } from '@/features/credits';
+import { useHasTrialEnded } from '@/features/credits';
 import { TypeSheet } from '@/features/entries';
 import { MicrophoneButton, RecordingSheet, useRecordingControl } from '@/features/recording';
 import { SPACING } from '@/theme';
@@ -19,7 +19,7 @@ export function DiaryControls({ currentDayKey }: { currentDayKey: DayKey }): Rea
   const typeSheet = useDisclosure();
   const recordingControl = useRecordingControl('entry');
   const finishDay = useFinishDay(currentDayKey);
-  const hasTrialEnded = useBalance()?.trialDaysLeft === 0;
+  const hasTrialEnded = useHasTrialEnded();
 
   return (
     <View style={styles.controls}>

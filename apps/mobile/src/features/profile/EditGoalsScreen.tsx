@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack, NavigationBar } from '@/components';
+import { NavigationBar, useNavigateBack } from '@/components';
 import { useProfile, useUpdateProfile } from '@/runtime';
 import { GoalsForm } from './GoalsForm';
 
 export function EditGoalsScreen(): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack, NavigationBar } from '@/components';
+import { NavigationBar, useNavigateBack } from '@/components';
 import { useProfile, useUpdateProfile } from '@/runtime';
 import { SkillForm } from './SkillForm';
 
 export function EditSkillScreen(): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const updateProfile = useUpdateProfile();
   return (

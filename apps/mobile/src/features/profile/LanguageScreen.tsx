@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NavigationBar, ScrollScreen, Text } from '@/components';
+import { NavigationBar, PageTitle, ScrollScreen } from '@/components';
 import { LanguageList } from './LanguageList';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollScreen header={<NavigationBar title={t('profile.language')} />}>
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle title={t('profile.language')} subtitle={t('profile.languageNote')} />
       <LanguageList />
-      <Text variant="caption" color="textMuted" isCentered>
-        {t('profile.languageNote')}
-      </Text>
     </ScrollScreen>
   );
 }

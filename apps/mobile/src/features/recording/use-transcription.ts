@@ -2,9 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/relay-error';
 import { announceMessage, presentToast } from '@/components';
-import { useBalance, useBuyPrompt, usePaidCallErrorHandler } from '@/features/credits';
+import {
+  isPromptedError,
+  useBalance,
+  useBuyPrompt,
+  usePaidCallErrorHandler,
+} from '@/features/credits';
 import type { Transcription } from '@/features/entries';
 import {
   describeCallError,
@@ -42,7 +46,7 @@ export function useRequestTranscription(): (recordingId: string) => void {
   return (recordingId) =>
     queue.enqueueNext(recordingId, (error) => {
       if (error === null) announceMessage(t('recording.transcribed'));
-      else if (hasErrorCode(error, 'insufficient_credits', 'consent_required')) {
+      else if (isPromptedError(error)) {
         handlePaidCallError(error);
       } else presentToast(describeCallError(error));
     });

@@ -14,6 +14,7 @@ import {
   Callout,
   GroupTitle,
   NavigationBar,
+  PageTitle,
   presentToast,
   RowGroup,
   ScrollScreen,
@@ -72,8 +73,8 @@ export function RemindersScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('reminders.title')} />}>
-      <Text color="textMuted">{t('reminders.introduction')}</Text>
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle title={t('reminders.title')} subtitle={t('reminders.introduction')} />
       {isBlocked && <PermissionDeniedNotice />}
       <RowGroup>
         <SwitchRow

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, MenuButton, navigateBack, useDisclosure } from '@/components';
+import { ConfirmationSheet, MenuButton, useDisclosure, useNavigateBack } from '@/components';
 import { useCostLabel } from '@/features/credits';
 import { ReportSheet } from '@/features/safety';
 import { useRecordMutation } from '@/runtime';
@@ -19,6 +19,7 @@ interface ReviewMenuProps {
 }
 
 export function ReviewMenu({ review, canRegenerate, onRegenerate }: ReviewMenuProps): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const addCost = useCostLabel();
   const regeneration = useDisclosure();

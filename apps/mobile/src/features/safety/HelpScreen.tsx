@@ -60,8 +60,12 @@ export function HelpScreen(): ReactElement {
   const countrySheet = useDisclosure();
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('safety.help.title')} />}>
-      <PageTitle title={t('safety.help.heading')} subtitle={t('safety.help.subtitle')} />
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle
+        overline={t('safety.help.title')}
+        title={t('safety.help.heading')}
+        subtitle={t('safety.help.subtitle')}
+      />
       <RowGroup>
         <ActionRow
           icon={MapPin}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Callout,
-  Message,
   NavigationBar,
+  PageTitle,
   RowGroup,
   ScrollScreen,
   SwitchRow,
@@ -24,21 +24,20 @@ export function AiConsentScreen(): ReactElement {
   const updatePreferences = useUpdatePreferences();
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('settings.ai.title')} />}>
-      <Message
-        icon={Sparkles}
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle
+        overline={t('settings.ai.title')}
         title={t('settings.ai.heading')}
-        message={t('settings.ai.introduction', { provider })}
-      >
-        <RowGroup>
-          <SwitchRow
-            label={t('settings.ai.toggle', { provider })}
-            description={t('settings.ai.toggleDescription')}
-            isOn={hasAiConsent}
-            onChange={(isOn) => updatePreferences.mutate({ hasAiConsent: isOn })}
-          />
-        </RowGroup>
-      </Message>
+        subtitle={t('settings.ai.introduction', { provider })}
+      />
+      <RowGroup>
+        <SwitchRow
+          label={t('settings.ai.toggle', { provider })}
+          description={t('settings.ai.toggleDescription')}
+          isOn={hasAiConsent}
+          onChange={(isOn) => updatePreferences.mutate({ hasAiConsent: isOn })}
+        />
+      </RowGroup>
       <Callout icon={Sparkles} tone="muted" title={t('settings.ai.needsTitle')}>
         <Text>{t('settings.ai.needsMessage')}</Text>
       </Callout>

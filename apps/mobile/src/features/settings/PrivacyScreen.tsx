@@ -35,8 +35,12 @@ export function PrivacyScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen header={<NavigationBar title={t('settings.privacy.title')} />}>
-      <PageTitle title={t('settings.privacy.heading')} subtitle={t('settings.privacy.subtitle')} />
+    <ScrollScreen header={<NavigationBar />}>
+      <PageTitle
+        overline={t('settings.privacy.title')}
+        title={t('settings.privacy.heading')}
+        subtitle={t('settings.privacy.subtitle')}
+      />
       {SECTIONS.map(({ name, icon }) => (
         <Callout
           key={name}

@@ -20,6 +20,7 @@ export const ask = {
     month: 'What happened in {{month}}?',
   },
   waiting: 'Looking through your days…',
+  answered: 'Your answer is ready',
   unanswered: 'This hasn’t been answered yet. Trying again won’t charge you twice.',
   noMatch: 'I found nothing about that in your entries.',
   noMatchDetail: 'Nothing was sent or charged. Other words or a date may find it.',

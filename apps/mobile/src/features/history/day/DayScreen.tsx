@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CenteredMessage,
-  navigateBack,
   NavigationBar,
   NotFoundScreen,
   PageTitle,
   Screen,
+  useNavigateBack,
 } from '@/components';
 import { FinishDayButton } from '@/features/coaching';
 import { useDateFormat } from '@/i18n';
@@ -23,6 +23,7 @@ export function DayScreen(): ReactElement {
 }
 
 function Day({ dayKey }: { dayKey: DayKey }): ReactElement {
+  const navigateBack = useNavigateBack();
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
   const currentDayKey = useCurrentDayKey();

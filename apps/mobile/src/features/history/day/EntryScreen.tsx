@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import {
-  navigateBack,
   NavigationBar,
   NotFoundScreen,
   QueryFallback,
   ScrollScreen,
+  useNavigateBack,
 } from '@/components';
 import { deleteEntry, EntryDetail, useDayEntries } from '@/features/entries';
 import { useTranscription } from '@/features/recording';
@@ -21,6 +21,7 @@ export function EntryScreen(): ReactElement {
 }
 
 function StoredEntry(reference: EntryReference): ReactElement {
+  const navigateBack = useNavigateBack();
   const runtime = useRuntime();
   const query = useDayEntries(reference.dayKey);
   const entry = query.data?.entries.find(({ id }) => id === reference.id);
@@ -31,7 +32,7 @@ function StoredEntry(reference: EntryReference): ReactElement {
   // Leaves after the editor has unmounted, so that it does not ask about unsaved changes.
   useEffect(() => {
     if (isDeleted) navigateBack();
-  }, [isDeleted]);
+  }, [isDeleted, navigateBack]);
 
   if (entry && !isDeleted) {
     return (

@@ -1,4 +1,4 @@
-import { useNavigationContainerRef } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 
 /**
@@ -17,4 +17,13 @@ export function useNavigateToDiary(): () => void {
       : { name: '(main)', params: { screen: '(tabs)', pop: true, params: { screen: 'index' } } };
     navigation.dispatch({ type: 'POP_TO', payload });
   }, [navigation]);
+}
+
+/** A screen that was opened by a link has nothing beneath it, so it returns to the diary. */
+export function useNavigateBack(): () => void {
+  const navigateToDiary = useNavigateToDiary();
+  return useCallback(() => {
+    if (router.canGoBack()) router.back();
+    else navigateToDiary();
+  }, [navigateToDiary]);
 }
