@@ -12,19 +12,19 @@ test('welcome, skill, goals and intro', async ({ app, capture, device, relay }) 
   await app.tap(t('onboarding.agree'));
   await capture('skill', t('profile.skillTitle'));
   await app.tap(t('profile.skills.selfCompassion.name'), 'radio');
-  await capture('skill-selected', t('profile.skillTitle'));
+  await capture('skill-selected', t('profile.skillTitle'), { isTopOnly: true });
 
   await app.tap(t('common.continue'));
   await capture('goals', t('profile.goalsTitle'));
   const ownGoalField = app.getControl(t('profile.ownGoal'), 'textbox');
   await ownGoalField.fill('Pause before I say yes. '.repeat(4));
-  await capture('goals-too-long', t('common.charactersOver', { count: 15 }));
+  await capture('goals-too-long', t('common.charactersOver', { count: 15 }), { isTopOnly: true });
   await ownGoalField.fill('Pause before I say yes');
   await app.tap(t('profile.addGoal'));
   for (const goal of ['stress', 'sleep', 'selfKindness'] as const) {
     await app.tap(t(`profile.suggestedGoals.${goal}`), 'checkbox');
   }
-  await capture('goals-limit', t('profile.goalsLimit'));
+  await capture('goals-limit', t('profile.goalsLimit'), { isTopOnly: true });
   await app.expireToast();
 
   await app.tap(t('common.continue'));

@@ -5,12 +5,12 @@ test.beforeEach(({ app }) => app.launch({ diary: 'sample', wallet: TRIAL_WALLET 
 test('today and its notices', async ({ app, capture, device }) => {
   await capture('diary', 'Back in today.');
   await device.setOffline(true);
-  await capture('diary-offline', t('diary.offline'));
+  await capture('diary-offline', t('diary.offline'), { isTopOnly: true });
   await device.setOffline(false);
   await app.setWallet({ trialDaysLeft: 2, credits: 0 });
-  await capture('diary-trial-notice', t('credits.trialNotice', { count: 2 }));
+  await capture('diary-trial-notice', t('credits.trialNotice', { count: 2 }), { isTopOnly: true });
   await app.setWallet({ trialDaysLeft: 0, credits: 40 });
-  await capture('diary-after-trial', t('common.creditCount', { count: 3 }));
+  await capture('diary-after-trial', t('common.creditCount', { count: 3 }), { isTopOnly: true });
 
   await device.setClock('2026-10-16T21:04:00Z', 'UTC');
   await device.setAppState('active');

@@ -8,23 +8,23 @@ test('finishing a day', async ({ app, capture, relay }) => {
   await app.tap(t('coaching.finish'));
   await capture('session-failed', t('coaching.failedTitle'));
   await app.goBack();
-  await capture('diary-session-failed', t('errors.call.providerFailed'));
+  await capture('diary-session-failed', t('errors.call.providerFailed'), { isTopOnly: true });
 
   await relay.restoreCalls('/v1/coach');
   const releaseCalls = await relay.holdCalls('/v1/coach');
   await app.tap(t('coaching.finish'));
   await capture('session-waiting', t('coaching.waitingMessage'));
   await app.goBack();
-  await capture('diary-session-waiting', t('coaching.waitingTitle'));
+  await capture('diary-session-waiting', t('coaching.waitingTitle'), { isTopOnly: true });
   releaseCalls();
-  await capture('diary-finished', app.getControl(t('coaching.coachAgain')));
+  await capture('diary-finished', app.getControl(t('coaching.coachAgain')), { isTopOnly: true });
 
   await app.tap(t('coaching.title'));
   await capture('session', t('safety.aiLabel'));
   await app.goBack();
   await app.typeEntry('Cooked properly for once, with the radio on.');
   await app.getText(t('coaching.newEntries', { count: 1 })).scrollIntoViewIfNeeded();
-  await capture('diary-new-entries', t('coaching.newEntries', { count: 1 }));
+  await capture('diary-new-entries', t('coaching.newEntries', { count: 1 }), { isTopOnly: true });
   await app.tap(t('coaching.coachAgain'));
   await capture('coach-again', t('coaching.againTitle'));
 });
@@ -47,7 +47,7 @@ test('crisis, menu and report', async ({ app, capture, page, relay }) => {
   await capture('report-failed', t('safety.report.failed'));
   await relay.restoreCalls('/v1/reports');
   await app.tap(t('safety.report.send'));
-  await capture('report-sent', t('safety.report.sent'));
+  await capture('report-sent', t('safety.report.sent'), { isTopOnly: true });
   await app.expireToast();
 
   await app.tap(t('common.more'));

@@ -30,7 +30,7 @@ test('days, calendar and search', async ({ app, capture, dateFormat }) => {
   await capture('search', t('history.search.initialTitle'));
   const searchField = app.getControl(t('history.search.label'), 'textbox');
   await searchField.fill('river');
-  await capture('search-results', app.getText(/^river$/));
+  await capture('search-results', app.getText(/^river$/), { isTopOnly: true });
   await searchField.fill('zeppelin');
   await capture('search-no-results', t('history.search.noResultsTitle'));
 });

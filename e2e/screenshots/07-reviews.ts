@@ -12,7 +12,7 @@ test('list, generation and menu', async ({ app, capture, device, relay }) => {
   releaseCalls();
   await capture('review-failed', t('reviews.unwritten'));
   await app.goBack();
-  await capture('reviews-failed', t('errors.call.providerFailed'));
+  await capture('reviews-failed', t('errors.call.providerFailed'), { isTopOnly: true });
   await relay.restoreCalls('/v1/review');
   await app.getControl(t('reviews.generate')).first().click();
   await capture('review-week', app.getControl(t('common.more')));
@@ -31,10 +31,12 @@ test('list, generation and menu', async ({ app, capture, device, relay }) => {
   await app.tap(t('reviews.generate'));
   await capture('review-month', app.getControl(t('common.more')));
   await app.goBack();
-  await capture('reviews-all-written', app.getControl(t('common.tabs.reviews'), 'tab'));
+  await capture('reviews-all-written', app.getControl(t('common.tabs.reviews'), 'tab'), {
+    isTopOnly: true,
+  });
 
   // Two weeks later, the last week holds too few days.
   await device.setClock('2026-10-29T21:04:00Z', 'UTC');
   await device.setAppState('active');
-  await capture('reviews-not-ready', t('reviews.week.last'));
+  await capture('reviews-not-ready', t('reviews.week.last'), { isTopOnly: true });
 });

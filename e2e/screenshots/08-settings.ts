@@ -45,7 +45,7 @@ test('reminders and app lock', async ({ app, capture, device, page }) => {
     await weekday.click();
     await expect(weekday).not.toBeChecked();
   }
-  await capture('reminders-no-days', t('reminders.noDays'));
+  await capture('reminders-no-days', t('reminders.noDays'), { isTopOnly: true });
   await app.tap(t('reminders.toggle'), 'switch');
   await device.overrideService('reminders.requestPermission', { result: false });
   await device.overrideService('reminders.hasPermission', { result: false });

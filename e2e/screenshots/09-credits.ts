@@ -15,25 +15,27 @@ test('buy prompt and purchases', async ({ app, capture, device, relay }) => {
   for (const scenario of ['cancelled', 'failed', 'pending'] as const) {
     await device.setStoreScenario(scenario);
     await app.tap(buyLabel);
-    await capture(`credits-${scenario}`, t(`credits.purchase.${scenario}`));
+    await capture(`credits-${scenario}`, t(`credits.purchase.${scenario}`), { isTopOnly: true });
   }
 
   await device.setStoreScenario('purchased');
   await relay.failCalls('/v1/purchases', 'store_unavailable');
   const releaseCalls = await relay.holdCalls('/v1/purchases');
   await app.tap(buyLabel);
-  await capture('credits-purchasing', t('credits.purchase.purchasing'));
+  await capture('credits-purchasing', t('credits.purchase.purchasing'), { isTopOnly: true });
   releaseCalls();
-  await capture('credits-deferred', t('credits.purchase.deferred'));
+  await capture('credits-deferred', t('credits.purchase.deferred'), { isTopOnly: true });
   await relay.failCalls('/v1/purchases', 'receipt_invalid');
   await device.setAppState('active');
-  await capture('credits-rejected', t('credits.purchase.rejected'));
+  await capture('credits-rejected', t('credits.purchase.rejected'), { isTopOnly: true });
   await relay.restoreCalls('/v1/purchases');
   await device.setAppState('active');
-  await capture('credits-bought', t('credits.purchase.credited', { count: 152 }));
+  await capture('credits-bought', t('credits.purchase.credited', { count: 152 }), {
+    isTopOnly: true,
+  });
   await app.expireToast();
   await app.openTab('settings');
-  await capture('settings-with-credits', t('credits.balance.neverExpire'));
+  await capture('settings-with-credits', t('credits.balance.neverExpire'), { isTopOnly: true });
 });
 
 test('store states and recovery code', async ({ app, capture, device, page }) => {
@@ -47,7 +49,9 @@ test('store states and recovery code', async ({ app, capture, device, page }) =>
   await device.setOffline(false);
   await device.overrideService('billing.listPacks', 'hang');
   await app.tap(t('credits.buy'));
-  await capture('credits-loading', app.getControl(t('common.loading'), 'progressbar').first());
+  await capture('credits-loading', app.getControl(t('common.loading'), 'progressbar').first(), {
+    isTopOnly: true,
+  });
 
   await app.tap(t('credits.packs.recoveryLink'), 'link');
   await capture('recovery', t('credits.recovery.ownCodeTitle'));

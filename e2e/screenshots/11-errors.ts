@@ -19,7 +19,7 @@ test('storage faults, a crash and an unknown address', async ({ app, capture, de
     `entry:${CURRENT_DAY_KEY}:damaged`,
   );
   await app.tap(t('common.retry'));
-  await capture('damaged-entry', t('entries.damaged', { count: 1 }));
+  await capture('damaged-entry', t('entries.damaged', { count: 1 }), { isTopOnly: true });
 
   await device.overrideService('keyValueStorage.getMany', 'reject');
   await app.openTab('reviews');

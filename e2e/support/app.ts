@@ -76,7 +76,8 @@ export class App {
   }
 
   async goBack(): Promise<void> {
-    await this.tap(t('common.back'));
+    // In some languages, a button below the navigation bar has the same label.
+    await this.getControl(t('common.back')).first().click();
   }
 
   async typeEntry(text: string): Promise<void> {

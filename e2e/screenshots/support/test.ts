@@ -6,7 +6,7 @@ import { createDateFormat, type DateFormat } from '../../../apps/mobile/src/i18n
 import { test as base, expect } from '../../support/test';
 import { i18n, t } from '../../support/translate';
 import { listUnlabelledControls } from './accessibility';
-import { saveScreenshots, waitForStableLayout } from './save-screenshots';
+import { saveLowerParts, waitForStableLayout } from './layout';
 import { buildSystemBarStyle, type SafeAreaInsets } from './system-bars';
 
 export interface VariantOptions {
@@ -15,8 +15,15 @@ export interface VariantOptions {
 }
 
 interface Fixtures {
-  /** Waits for `landmark`, a text or a locator, then checks and saves what is on the screen. */
-  capture(name: string, landmark: string | Locator): Promise<void>;
+  /**
+   * Waits for `landmark`, a text or a locator, then checks and saves what is on the screen.
+   * `isTopOnly` leaves out the lower parts, for a state that shares them with another capture.
+   */
+  capture(
+    name: string,
+    landmark: string | Locator,
+    options?: { isTopOnly: boolean },
+  ): Promise<void>;
   dateFormat: DateFormat;
   variant: undefined;
 }
@@ -58,12 +65,14 @@ export const test = base.extend<Fixtures & VariantOptions>({
   capture: async ({ app, page, safeAreaInsets }, provide, { file, project }) => {
     // Asserted after the scenario, so that one such control costs no pictures.
     const screenNameByUnlabelledControl: Record<string, string> = {};
-    await provide(async (name, landmark) => {
+    await provide(async (name, landmark, options) => {
       await expect(typeof landmark === 'string' ? app.getText(landmark) : landmark).toBeVisible();
       await waitForStableLayout(page);
       const fileNumber = path.basename(file).slice(0, 2);
       const pathPrefix = path.join(OUTPUT_DIRECTORY, project.name, `${fileNumber}-${name}`);
-      await saveScreenshots(page, pathPrefix, buildSystemBarStyle(safeAreaInsets, CLOCK_TIME));
+      const style = buildSystemBarStyle(safeAreaInsets, CLOCK_TIME);
+      await page.screenshot({ path: `${pathPrefix}.png`, style });
+      if (!options?.isTopOnly) await saveLowerParts(page, pathPrefix, style);
       for (const control of await listUnlabelledControls(page)) {
         screenNameByUnlabelledControl[control] ??= name;
       }

@@ -22,14 +22,8 @@ export async function waitForStableLayout(page: Page): Promise<void> {
   );
 }
 
-/** Saves `<pathPrefix>.png`, and what scrolls below it as `.part2.png` and so on. */
-export async function saveScreenshots(
-  page: Page,
-  pathPrefix: string,
-  style: string,
-): Promise<void> {
-  await page.screenshot({ path: `${pathPrefix}.png`, style });
-
+/** Saves what scrolls below the viewport as `<pathPrefix>.scroll2.png` and so on. */
+export async function saveLowerParts(page: Page, pathPrefix: string, style: string): Promise<void> {
   const scrollView = await page.evaluateHandle(findScrollView, MIN_SCROLL_DISTANCE);
   const initialOffset = await scrollView.evaluate((element) => element?.scrollTop);
   if (initialOffset === undefined) return;
@@ -38,7 +32,7 @@ export async function saveScreenshots(
     const distance = await scrollView.evaluate(scrollDown, part === MAX_PART_COUNT);
     if (distance < MIN_SCROLL_DISTANCE) break;
     await waitForStableLayout(page);
-    await page.screenshot({ path: `${pathPrefix}.part${part}.png`, style });
+    await page.screenshot({ path: `${pathPrefix}.scroll${part}.png`, style });
   }
   await scrollView.evaluate((element, offset) => void (element.scrollTop = offset), initialOffset);
 }
