@@ -23,7 +23,7 @@ export const ask: UninflectedCatalogue['ask'] = {
     month: '{{month}}には何があった？',
   },
   waiting: 'これまでの日々をたどっています…',
-  answered: '答えが届きました',
+  answered: '回答が届きました',
   unanswered:
     'まだ回答がありません。もう一度試しても、クレジットが二重に使われることはありません。',
   noMatch: 'それについての記録は見つかりませんでした。',
