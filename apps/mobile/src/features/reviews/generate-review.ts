@@ -3,23 +3,25 @@ import {
   createReview,
   formatTimestamp,
   getReviewContextRange,
+  type Entry,
   type ReviewPeriod,
+  type ReviewRequest,
 } from '@sotto/shared';
 
 import type { Runtime } from '@/runtime';
 import { readEntries } from '@/storage/entries';
 import { runIdempotentCall } from '@/storage/idempotency-keys';
+import type { RecordStore } from '@/storage/record-store';
 import { getReviewKey, readReviews, saveReview } from '@/storage/reviews';
 import { readSessions } from '@/storage/sessions';
 import { readProfile } from '@/storage/settings';
 import { getReviewReference } from './periods';
 
-/** Saves a review of `period`. An existing one is replaced only once the new one has arrived. */
-export async function generateReview(
-  { store, relay, services: { system } }: Runtime,
+/** Reads the period and a bounded stretch around it, however old the diary is. */
+export async function readReviewRequest(
+  store: RecordStore,
   period: ReviewPeriod,
-): Promise<void> {
-  const createdAt = formatTimestamp(new Date());
+): Promise<{ request: ReviewRequest; entries: Entry[] }> {
   const contextRange = getReviewContextRange(period);
   const [profile, entries, sessions, earlierReviews] = await Promise.all([
     readProfile(store),
@@ -36,6 +38,16 @@ export async function generateReview(
     earlierReviews,
     entriesById,
   });
+  return { request, entries };
+}
+
+/** Saves a review of `period`. An existing one is replaced only once the new one has arrived. */
+export async function generateReview(
+  { store, relay, services: { system } }: Runtime,
+  period: ReviewPeriod,
+): Promise<void> {
+  const createdAt = formatTimestamp(new Date());
+  const { request, entries } = await readReviewRequest(store, period);
 
   await runIdempotentCall(store, {
     scope: getReviewKey(getReviewReference(period)),
