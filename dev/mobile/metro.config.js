@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@sotto/mobile/metro.config.base');
+
+module.exports = createMetroConfig(__dirname);
