@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, useColors, type ColorName } from '@/theme';
 import { Icon } from './Icon';
 
+const MIN_ICON_SIZE = 15;
+
 interface IconDiscProps {
   glyph: LucideIcon;
   size?: number;
@@ -29,7 +31,7 @@ export function IconDisc({
         hasBorder && { borderWidth: 1, borderColor: colors.border },
       ]}
     >
-      <Icon glyph={glyph} size={Math.round(size * 0.45)} color={color} />
+      <Icon glyph={glyph} size={Math.max(MIN_ICON_SIZE, Math.round(size * 0.45))} color={color} />
     </View>
   );
 }

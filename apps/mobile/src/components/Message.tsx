@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { SPACING, useIsCompactLayout } from '@/theme';
 import { IconDisc } from './IconDisc';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -20,13 +20,14 @@ export interface MessageProps {
 
 /** A picture, a title, an explanation and the next step: the body of a sheet or of a state. */
 export function Message({ title, message, icon, isBusy, children }: MessageProps): ReactElement {
+  const logoWidth = useIsCompactLayout() ? 88 : 132;
   return (
     <View style={styles.message}>
       <View style={styles.picture}>
         {icon ? (
           <IconDisc glyph={icon} size={64} />
         ) : (
-          <Logo width={isBusy ? 180 : 132} isAnimated={isBusy} />
+          <Logo width={isBusy ? 180 : logoWidth} isAnimated={isBusy} />
         )}
       </View>
       <Text variant="headline" role="heading" isCentered>

@@ -6,25 +6,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, useColors } from '@/theme';
 import { Icon } from './Icon';
+import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const CHOICE_SIZE = 24;
 
 interface RowContentProps {
   label: string;
   description?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
+  /** The current setting. It moves beneath the label when both do not fit on one line. */
+  value?: string;
 }
 
 function RowContent(props: RowContentProps & { children?: ReactNode }): ReactElement {
-  const { label, description, icon, isDestructive, children } = props;
+  const { label, description, icon, isDestructive, value, children } = props;
   return (
     <>
       {icon && <Icon glyph={icon} color={isDestructive ? 'dangerText' : 'textMuted'} />}
       <View style={styles.labels}>
-        <Text variant="label" color={isDestructive ? 'dangerText' : 'text'}>
-          {label}
-        </Text>
+        <View style={styles.firstLine}>
+          <Text variant="label" color={isDestructive ? 'dangerText' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {value && (
+            <Text variant="caption" color="textMuted" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {description && (
           <Text variant="caption" color="textMuted">
             {description}
@@ -47,26 +59,19 @@ export function FactRow(content: RowContentProps): ReactElement {
 
 interface ActionRowProps extends RowContentProps {
   onPress: () => void;
-  /** The current setting, shown on the right. */
-  value?: string;
   hasChevron?: boolean;
 }
 
 export function ActionRow(props: ActionRowProps): ReactElement {
-  const { onPress, value, hasChevron = true, ...content } = props;
+  const { onPress, hasChevron = true, ...content } = props;
   return (
     <Touchable
-      label={value ? `${content.label}, ${value}` : content.label}
+      label={content.value ? `${content.label}, ${content.value}` : content.label}
       accessibilityHint={content.description}
       onPress={onPress}
       style={styles.row}
     >
       <RowContent {...content}>
-        {value && (
-          <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.value}>
-            {value}
-          </Text>
-        )}
         {hasChevron && <Icon glyph={ChevronRight} size={16} color="textMuted" />}
       </RowContent>
     </Touchable>
@@ -80,6 +85,7 @@ interface ChoiceRowProps extends RowContentProps {
 
 /** One option of several, of which one is selected. */
 export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
+  const colors = useColors();
   return (
     <Touchable
       label={content.label}
@@ -89,7 +95,11 @@ export function ChoiceRow({ isSelected, onPress, ...content }: ChoiceRowProps): 
       style={styles.row}
     >
       <RowContent {...content}>
-        {isSelected && <Icon glyph={Check} color="accentText" />}
+        {isSelected ? (
+          <IconDisc glyph={Check} size={CHOICE_SIZE} background="accent" color="onAccent" />
+        ) : (
+          <View style={[styles.emptyChoice, { borderColor: colors.textMuted }]} />
+        )}
       </RowContent>
     </Touchable>
   );
@@ -144,7 +154,20 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   labels: { flex: 1, gap: 2 },
-  value: { maxWidth: '42%', textAlign: 'right' },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+  emptyChoice: {
+    width: CHOICE_SIZE,
+    height: CHOICE_SIZE,
+    borderWidth: 1,
+    borderRadius: RADII.round,
+  },
   track: { width: 48, padding: 3, borderWidth: 1, borderRadius: RADII.round },
   thumb: { width: 20, height: 20, borderRadius: RADII.round },
 });

@@ -16,7 +16,10 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The safe areas and the keyboard, for a screen that brings its own list. See `ScrollScreen`. */
+/**
+ * The safe areas and the keyboard, for a screen that brings its own list. Without a footer or a
+ * tab bar the list reaches the screen's edge, and takes its padding from `useEdgeListStyle`.
+ */
 export function Screen({ header, footer, isTab = false, children }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -28,10 +31,10 @@ export function Screen({ header, footer, isTab = false, children }: ScreenProps)
       // The keyboard then belongs to the sheet, and the screen behind it stays still.
       enabled={!useHasOpenSheet()}
       // The keyboard covers the bottom inset, so the content does not keep clear of both.
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
-      <View style={[styles.fill, { paddingBottom: bottomInset }]}>
+      <View style={[styles.fill, { paddingBottom: footer ? bottomInset : 0 }]}>
         {header && <View style={styles.bar}>{header}</View>}
         <View style={styles.fill}>{children}</View>
         {footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}

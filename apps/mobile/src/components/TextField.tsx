@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useEffect, useRef, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY, useActiveColorScheme, useColors } from '@/theme';
@@ -9,12 +9,14 @@ interface TextFieldProps extends Omit<TextInputProps, 'aria-label'> {
   label: string;
   /** `box` and `pill` have a border. `page` is the user's words in serif, with no frame. */
   variant?: 'box' | 'pill' | 'page';
+  ref?: RefObject<TextInput | null>;
 }
 
 export function TextField({
   label,
   variant = 'box',
   autoFocus = false,
+  ref,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -22,12 +24,13 @@ export function TextField({
   const sheetPhase = use(SheetPhaseContext);
   // A sheet moves above the keyboard only for its own kind of input, which takes the same props.
   const Input = (sheetPhase ? BottomSheetTextInput : TextInput) as typeof TextInput;
-  const inputRef = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
 
   // A keyboard that opens while the sheet is still sliding in ends up covering it.
   useEffect(() => {
     if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
-  }, [autoFocus, sheetPhase]);
+  }, [autoFocus, inputRef, sheetPhase]);
 
   return (
     <Input

@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { announceMessage } from './use-announcement';
 
 const VISIBILITY_MS = 5000;
+// Below a screen's header, so that a toast never covers Back.
+const HEADER_HEIGHT = 76;
 
 export function presentToast(message: string): void {
   Toast.show({ type: 'message', text1: message });
@@ -25,7 +27,7 @@ function ToastBody({ message }: { message?: string }): ReactElement {
 
 const TOAST_CONFIG: ToastConfig = {
   message: ({ text1, isVisible }) => (
-    <View aria-hidden={!isVisible}>
+    <View aria-hidden={!isVisible} style={styles.container}>
       <ToastBody message={text1} />
     </View>
   ),
@@ -36,13 +38,14 @@ export function ToastLayer(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + HEADER_HEIGHT}
       visibilityTime={VISIBILITY_MS}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
   toast: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.control,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
   },
 });

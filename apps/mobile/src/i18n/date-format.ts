@@ -102,3 +102,8 @@ export function formatDuration(totalSeconds: number): string {
   const wholeSeconds = Math.floor(totalSeconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
+
+/** For a date that stands alone as a title. Romance languages write months in lower case. */
+export function capitalizeDate(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

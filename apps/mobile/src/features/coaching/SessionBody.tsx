@@ -34,7 +34,7 @@ export function SessionBody({ session }: { session: Session }): ReactElement {
           ))}
         </View>
       </Entrance>
-      {session.recurringPhrases.length > 0 && (
+      {session.recurringPhrases.length > 0 && !session.isCrisis && (
         <Entrance index={1}>
           <ChipGroup>
             {session.recurringPhrases.map(({ text, dayKeys }, index) => (

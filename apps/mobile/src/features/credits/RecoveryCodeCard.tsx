@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Callout, presentToast, Text } from '@/components';
 import { useServices } from '@/services';
-import { RADII, SPACING, useColors } from '@/theme';
+import { COMPACT_FONT_SCALE, RADII, SPACING, useColors } from '@/theme';
 import { splitRecoveryCode } from './recovery-code';
 
 export function RecoveryCodeCard({ installId }: { installId: string }): ReactElement {
@@ -32,7 +32,13 @@ export function RecoveryCodeCard({ installId }: { installId: string }): ReactEle
         style={[styles.code, { backgroundColor: colors.accentTint }]}
       >
         {groups.map((group, index) => (
-          <Text key={index} variant="label" isCentered style={styles.group}>
+          <Text
+            key={index}
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.group}
+          >
             {group}
           </Text>
         ))}

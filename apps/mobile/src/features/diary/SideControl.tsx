@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingTop: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -1,7 +1,8 @@
 import { MAX_NOTE_LENGTH, type Entry } from '@sotto/shared';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   Button,
@@ -28,6 +29,8 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [editedText, setEditedText] = useState<string | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<TextInput>(null);
   const text = editedText ?? entry.text;
   const hasChanges = text.trim() !== entry.text.trim();
   // A transcript or an import can be longer than a note, and must stay editable.
@@ -43,22 +46,34 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
   const footer = (
     <>
       <CharacterCounter length={text.length} maxLength={maxLength} />
-      <Button
-        label={t('entries.saveChanges')}
-        isDisabled={!hasChanges || text.trim() === '' || text.length > maxLength}
-        onPress={() => saveMutation.mutate()}
-      />
+      {isFocused || hasChanges ? (
+        <Button
+          label={t('entries.saveChanges')}
+          isDisabled={!hasChanges || text.trim() === '' || text.length > maxLength}
+          onPress={() => saveMutation.mutate()}
+        />
+      ) : (
+        <Button
+          label={t('entries.edit')}
+          icon={PenLine}
+          variant="secondary"
+          onPress={() => fieldRef.current?.focus()}
+        />
+      )}
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
       <View style={[LIST_CONTENT_STYLE, styles.page]}>
+        <EntryCaption entry={entry} detail={entry.editedAt && t('entries.edited')} />
         {entry.audioPath && (
           <AudioPlayback fileName={entry.audioPath} durationSeconds={entry.durationSeconds} />
         )}
-        <EntryCaption entry={entry} detail={entry.editedAt && t('entries.edited')} />
         <TextField
+          ref={fieldRef}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           label={t('entries.textLabel')}
           placeholder={t('entries.notePlaceholder')}
           variant="page"
@@ -75,6 +90,6 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: 0 },
+  page: { flex: 1, gap: SPACING.md, paddingBottom: 0 },
   field: { flex: 1 },
 });

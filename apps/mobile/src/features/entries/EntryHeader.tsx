@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet, IconButton, NavigationBar, useDisclosure } from '@/components';
-import { useDateFormat } from '@/i18n';
+import { capitalizeDate, useDateFormat } from '@/i18n';
 import { useCurrentDayKey } from '@/runtime';
 
 interface EntryHeaderProps {
@@ -14,13 +14,13 @@ interface EntryHeaderProps {
 
 export function EntryHeader({ entry, onDelete }: EntryHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const title = useDateFormat().formatDay(entry.dayKey, 'weekdayDayMonth', useCurrentDayKey());
+  const date = useDateFormat().formatDay(entry.dayKey, 'weekdayDayMonth', useCurrentDayKey());
   const confirmation = useDisclosure();
 
   return (
     <>
       <NavigationBar
-        title={title}
+        title={capitalizeDate(date)}
         trailing={
           <IconButton label={t('entries.deleteAction')} icon={Trash} onPress={confirmation.open} />
         }

@@ -1,6 +1,8 @@
 import type { Entry } from '@sotto/shared';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Coins from 'lucide-react-native/icons/coins';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +13,14 @@ import { SPACING } from '@/theme';
 import { EntryCaption } from './EntryCaption';
 import { describeRecording, type Transcription, type WaitingReason } from './transcription';
 import { useEntryLink } from './use-entry-link';
+
+const ACTION_ICONS = {
+  offline: RotateCw,
+  retrying: RotateCw,
+  needsCredits: Coins,
+  needsApproval: AudioLines,
+  needsConsent: Sparkles,
+};
 
 interface RecordingCardProps {
   entry: Entry;
@@ -56,12 +66,7 @@ function WaitingCard({ entry, reason, onRetry }: WaitingCardProps): ReactElement
           </Text>
         </View>
       </Touchable>
-      <Chip
-        label={retryLabel}
-        icon={reason === 'needsCredits' ? Coins : RotateCw}
-        tone="accent"
-        onPress={onRetry}
-      />
+      <Chip label={retryLabel} icon={ACTION_ICONS[reason]} tone="accent" onPress={onRetry} />
     </Card>
   );
 }

@@ -25,17 +25,8 @@ export function RecordingDetail(props: RecordingDetailProps): ReactElement {
       ? null
       : describeRecording(t, entry, transcription.state);
 
-  const footer = (
-    <>
-      {description && <Button label={description.retryLabel} onPress={transcription.retry} />}
-      <Button
-        label={t('entries.typeInstead')}
-        icon={Keyboard}
-        variant="secondary"
-        onPress={onTypeInstead}
-      />
-      <HelpLink />
-    </>
+  const footer = description && (
+    <Button label={description.retryLabel} onPress={transcription.retry} />
   );
 
   return (
@@ -53,6 +44,13 @@ export function RecordingDetail(props: RecordingDetailProps): ReactElement {
       ) : (
         <CenteredMessage isBusy title={t('entries.transcribing')} />
       )}
+      <Button
+        label={t('entries.typeInstead')}
+        icon={Keyboard}
+        variant="secondary"
+        onPress={onTypeInstead}
+      />
+      <HelpLink />
     </ScrollScreen>
   );
 }

@@ -10,6 +10,14 @@ export interface Transcription {
   retry: () => void;
 }
 
+const RETRY_LABEL_KEYS = {
+  offline: 'common.retry',
+  retrying: 'common.retry',
+  needsCredits: 'entries.getCredits',
+  needsApproval: 'recording.approve',
+  needsConsent: 'credits.consent.action',
+} as const satisfies Record<WaitingReason, string>;
+
 interface RecordingDescription {
   title: string;
   message: string;
@@ -31,6 +39,6 @@ export function describeRecording(
   return {
     title: t('entries.savedTitle'),
     message: t(`entries.waiting.${reason}`),
-    retryLabel: t(reason === 'needsCredits' ? 'entries.getCredits' : 'common.retry'),
+    retryLabel: t(RETRY_LABEL_KEYS[reason]),
   };
 }

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Logo, ScrollScreen, Text, TextLink } from '@/components';
 import { BackupRestoreOffer } from '@/features/backup';
-import { HelpLink } from '@/features/safety';
 import { useProfile, useRecordMutation } from '@/runtime';
 import { updatePreferences, updateProfile } from '@/storage/settings';
 import { SPACING } from '@/theme';
@@ -24,17 +23,8 @@ export function WelcomeScreen(): ReactElement {
     else router.navigate('/onboarding/skill');
   });
 
-  const footer = (
-    <View>
-      <Button label={t('onboarding.agree')} onPress={() => consentMutation.mutate(true)} />
-      <Text variant="caption" color="textMuted" isCentered style={styles.trialNote}>
-        {t('onboarding.trialNote', { dayCount: TRIAL_DAYS })}
-      </Text>
-    </View>
-  );
-
   return (
-    <ScrollScreen header={<LanguageChip />} footer={footer}>
+    <ScrollScreen header={<LanguageChip />}>
       <View style={styles.hero}>
         <Logo width={168} />
         <Text variant="hero" role="heading" isCentered>
@@ -45,11 +35,19 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <WelcomeFacts />
-      <View style={styles.links}>
-        <HelpLink />
-        <TextLink label={t('onboarding.privacy')} onPress={() => router.navigate('/privacy')} />
-        <TextLink label={t('onboarding.withoutAi')} onPress={() => consentMutation.mutate(false)} />
-        <BackupRestoreOffer />
+      {/* Not a fixed footer: on a small screen, consent must come after what it is for. */}
+      <View style={styles.actions}>
+        <Button label={t('onboarding.agree')} onPress={() => consentMutation.mutate(true)} />
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('onboarding.trialNote', { dayCount: TRIAL_DAYS })}
+        </Text>
+        <View style={styles.links}>
+          <TextLink
+            label={t('onboarding.withoutAi')}
+            onPress={() => consentMutation.mutate(false)}
+          />
+          <BackupRestoreOffer />
+        </View>
       </View>
     </ScrollScreen>
   );
@@ -70,5 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.xl,
   },
-  trialNote: { marginTop: SPACING.sm },
+  actions: { gap: SPACING.sm, marginTop: SPACING.lg, marginBottom: -SPACING.lg },
 });

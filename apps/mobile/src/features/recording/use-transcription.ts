@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -76,7 +77,7 @@ export function useTranscription(recordingId: string): Transcription {
   const retry = (): void => retryMutation.mutate();
 
   if (isQueued) return { state: 'transcribing', retry };
-  if (!hasAiConsent) return { state: 'needsConsent', retry };
+  if (!hasAiConsent) return { state: 'needsConsent', retry: () => router.navigate('/settings/ai') };
   if (requiredCredits === null) return { state: isOnline ? 'retrying' : 'offline', retry };
   if (requiredCredits <= credits) return { state: 'needsApproval', retry };
   return {

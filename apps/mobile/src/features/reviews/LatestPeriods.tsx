@@ -1,10 +1,9 @@
 import { getLastFullPeriod, type Review, type ReviewPeriod } from '@sotto/shared';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, GroupTitle, Message, QueryFallback } from '@/components';
+import { Button, GroupTitle, Message, QueryFallback, useNavigateToDiary } from '@/components';
 import { useCurrentDayKey } from '@/runtime';
 import { useServices } from '@/services';
 import { SPACING } from '@/theme';
@@ -15,6 +14,7 @@ import { UnreadyPeriodCard } from './UnreadyPeriodCard';
 /** The top of the list: the last full week and month, until each has its review. */
 export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement {
   const { t } = useTranslation();
+  const navigateToDiary = useNavigateToDiary();
   const currentDayKey = useCurrentDayKey();
   const { weekStartsOn } = useServices().system.getLocale();
   const week = getLastFullPeriod('week', currentDayKey, weekStartsOn);
@@ -32,14 +32,18 @@ export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement 
     { period: month, activity: monthActivity.data },
   ].filter(({ period }) => !hasReview(period));
   const readyCards = cards.filter(({ activity }) => activity.isReady);
-  const unreadyCards = cards.filter(({ activity }) => !activity.isReady);
+  const hasInvitation = reviews.length === 0 && readyCards.length === 0;
+  // A newcomer is not told what is missing from a period in which they had no diary.
+  const unreadyCards = cards.filter(
+    ({ activity }) => !activity.isReady && !(hasInvitation && activity.entryDayCount === 0),
+  );
 
   return (
     <View style={cards.length > 0 && styles.cards}>
-      {reviews.length === 0 && readyCards.length === 0 && (
+      {hasInvitation && (
         <View style={styles.invitation}>
           <Message title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')}>
-            <Button label={t('reviews.goToDiary')} onPress={() => router.navigate('/')} />
+            <Button label={t('reviews.goToDiary')} onPress={navigateToDiary} />
           </Message>
         </View>
       )}

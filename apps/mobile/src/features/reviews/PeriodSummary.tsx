@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components';
-import { SPACING } from '@/theme';
+import { SPACING, useIsCompactLayout } from '@/theme';
 import { DayBar } from './DayBar';
 import type { PeriodActivity } from './period-activity';
 import { usePeriodTitle } from './use-period-title';
@@ -21,6 +21,7 @@ export interface PeriodSummaryProps {
 export function PeriodSummary({ period, activity }: PeriodSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatTitle = usePeriodTitle();
+  const hasChart = !useIsCompactLayout() && activity.entryDayCount > 0;
   const { kind } = period;
 
   return (
@@ -39,11 +40,13 @@ export function PeriodSummary({ period, activity }: PeriodSummaryProps): ReactEl
           })}
         </Text>
       </View>
-      <View aria-hidden style={[styles.chart, { gap: BAR_GAPS[kind] }]}>
-        {activity.days.map(({ dayKey, level }) => (
-          <DayBar key={dayKey} level={level} {...BAR_SIZES[kind]} />
-        ))}
-      </View>
+      {hasChart && (
+        <View aria-hidden style={[styles.chart, { gap: BAR_GAPS[kind] }]}>
+          {activity.days.map(({ dayKey, level }) => (
+            <DayBar key={dayKey} level={level} {...BAR_SIZES[kind]} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReviewPeriod } from '@sotto/shared';
 
-import { useDateFormat } from '@/i18n';
+import { capitalizeDate, useDateFormat } from '@/i18n';
 import { useCurrentDayKey } from '@/runtime';
 
 /** Returns a function that names a period: `4 – 10 January`, or `December 2026`. */
@@ -11,5 +11,5 @@ export function usePeriodTitle(): (period: ReviewPeriod) => string {
   return (period) =>
     period.kind === 'week'
       ? formatDayRange(period, currentDayKey)
-      : formatDay(period.endDayKey, 'month', currentDayKey);
+      : capitalizeDate(formatDay(period.endDayKey, 'month', currentDayKey));
 }

@@ -96,7 +96,7 @@ export const credits: Catalogue['credits'] = {
     checkAgain: 'Erneut prüfen',
   },
   recovery: {
-    title: 'Wiederherstellungscode',
+    title: 'Wiederherstellungs\u00adcode',
     explanation:
       'Die App-Stores können Credits nicht auf ein neues Handy bringen, dieser Code schon. Bewahre eine Kopie sicher auf.',
     ownCodeTitle: 'Der Code dieses Handys',

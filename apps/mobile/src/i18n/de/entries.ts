@@ -28,6 +28,7 @@ export const entries: Catalogue['entries'] = {
   notePlaceholder: 'Ein Satz genügt.',
   saved: 'Eintrag gespeichert',
   textLabel: 'Text des Eintrags',
+  edit: 'Bearbeiten',
   saveChanges: 'Änderungen speichern',
   deleteAction: 'Eintrag löschen',
   deleteTitle: 'Diesen Eintrag löschen?',

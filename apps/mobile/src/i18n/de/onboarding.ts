@@ -23,7 +23,6 @@ export const onboarding: Catalogue['onboarding'] = {
   agree: 'Zustimmen und weiter',
   trialNote: '{{dayCount}} Tage gratis. Danach zahlst du nur, was du nutzt.',
   withoutAi: 'Ohne KI weiter',
-  privacy: 'Datenschutz',
   step: 'Schritt {{step}} von {{stepCount}}',
   skipIntro: 'Vorerst überspringen',
   finish: 'Mein Tagebuch öffnen',

@@ -25,6 +25,7 @@ export const entries = {
   notePlaceholder: 'One sentence is enough.',
   saved: 'Entry saved',
   textLabel: 'Entry text',
+  edit: 'Edit',
   saveChanges: 'Save changes',
   deleteAction: 'Delete entry',
   deleteTitle: 'Delete this entry?',

@@ -21,7 +21,6 @@ export const onboarding = {
   agree: 'Agree and continue',
   trialNote: 'Free for {{dayCount}} days. Then pay only for what you use.',
   withoutAi: 'Continue without AI',
-  privacy: 'Privacy',
   step: 'Step {{step}} of {{stepCount}}',
   skipIntro: 'Skip for now',
   finish: 'Open my diary',

@@ -31,7 +31,7 @@ export const recording = {
   approve: 'Turn into text',
   intro: {
     title: 'Tell your coach a little about you',
-    subtitle: 'Up to two minutes. It helps the coaching fit your life.',
+    subtitle: 'Up to two minutes, to make the coaching yours.',
     promptLife: 'What is life like at the moment?',
     promptPeople: 'Who matters to you?',
     promptHope: 'What do you hope will change?',

@@ -27,6 +27,7 @@ export const entries: Catalogue['entries'] = {
   notePlaceholder: 'Con una frase basta.',
   saved: 'Entrada guardada',
   textLabel: 'Texto de la entrada',
+  edit: 'Editar',
   saveChanges: 'Guardar cambios',
   deleteAction: 'Eliminar entrada',
   deleteTitle: '¿Eliminar esta entrada?',

@@ -22,7 +22,6 @@ export const onboarding: Catalogue['onboarding'] = {
   agree: 'Aceptar y continuar',
   trialNote: 'Gratis durante {{dayCount}} días. Después pagas solo lo que usas.',
   withoutAi: 'Continuar sin IA',
-  privacy: 'Privacidad',
   step: 'Paso {{step}} de {{stepCount}}',
   skipIntro: 'Omitir por ahora',
   finish: 'Abrir mi diario',

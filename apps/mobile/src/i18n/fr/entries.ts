@@ -27,6 +27,7 @@ export const entries: Catalogue['entries'] = {
   notePlaceholder: 'Une phrase suffit.',
   saved: 'Note enregistrée',
   textLabel: 'Texte de la note',
+  edit: 'Modifier',
   saveChanges: 'Enregistrer',
   deleteAction: 'Supprimer la note',
   deleteTitle: 'Supprimer cette note\u00a0?',

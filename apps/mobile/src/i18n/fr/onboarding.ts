@@ -23,7 +23,6 @@ export const onboarding: Catalogue['onboarding'] = {
   agree: 'Accepter et continuer',
   trialNote: 'Gratuit pendant {{dayCount}} jours. Ensuite, tu paies ce que tu utilises.',
   withoutAi: 'Continuer sans IA',
-  privacy: 'Confidentialité',
   step: 'Étape {{step}} sur {{stepCount}}',
   skipIntro: 'Passer pour l’instant',
   finish: 'Ouvrir mon journal',

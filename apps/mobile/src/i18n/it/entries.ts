@@ -27,6 +27,7 @@ export const entries: Catalogue['entries'] = {
   notePlaceholder: 'Basta una frase.',
   saved: 'Nota salvata',
   textLabel: 'Testo della nota',
+  edit: 'Modifica',
   saveChanges: 'Salva le modifiche',
   deleteAction: 'Elimina nota',
   deleteTitle: 'Eliminare questa nota?',

@@ -23,7 +23,6 @@ export const onboarding: Catalogue['onboarding'] = {
   agree: 'Accetta e continua',
   trialNote: 'Gratis per {{dayCount}} giorni. Poi paghi solo ciò che usi.',
   withoutAi: 'Continua senza IA',
-  privacy: 'Privacy',
   step: 'Passo {{step}} di {{stepCount}}',
   skipIntro: 'Salta per ora',
   finish: 'Apri il mio diario',

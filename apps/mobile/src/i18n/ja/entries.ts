@@ -28,6 +28,7 @@ export const entries: UninflectedCatalogue['entries'] = {
   notePlaceholder: 'ひとことで十分です。',
   saved: '記録を保存しました',
   textLabel: '記録の本文',
+  edit: '編集',
   saveChanges: '変更を保存',
   deleteAction: '記録を削除',
   deleteTitle: 'この記録を削除しますか？',

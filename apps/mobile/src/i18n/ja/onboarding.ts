@@ -22,7 +22,6 @@ export const onboarding: UninflectedCatalogue['onboarding'] = {
   agree: '同意して続ける',
   trialNote: '{{dayCount}}日間無料。その後は使った分だけのお支払いです。',
   withoutAi: 'AIなしで続ける',
-  privacy: 'プライバシー',
   step: 'ステップ{{step}}/{{stepCount}}',
   skipIntro: '今はスキップ',
   finish: '日記を開く',

@@ -27,6 +27,7 @@ export const entries: Catalogue['entries'] = {
   notePlaceholder: 'Uma frase já basta.',
   saved: 'Registro salvo',
   textLabel: 'Texto do registro',
+  edit: 'Editar',
   saveChanges: 'Salvar alterações',
   deleteAction: 'Apagar registro',
   deleteTitle: 'Apagar este registro?',

@@ -23,7 +23,6 @@ export const onboarding: Catalogue['onboarding'] = {
   agree: 'Concordar e continuar',
   trialNote: 'Grátis por {{dayCount}} dias. Depois, pague só pelo que usar.',
   withoutAi: 'Continuar sem IA',
-  privacy: 'Privacidade',
   step: 'Passo {{step}} de {{stepCount}}',
   skipIntro: 'Pular por enquanto',
   finish: 'Abrir meu diário',

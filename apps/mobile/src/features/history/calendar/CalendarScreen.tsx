@@ -8,12 +8,12 @@ import {
   announceMessage,
   Button,
   CardSeparator,
-  LIST_CONTENT_STYLE,
   Message,
   NavigationBar,
   Screen,
   Sheet,
   useDisclosure,
+  useEdgeListStyle,
   useNavigateToDiary,
 } from '@/components';
 import { useDateFormat } from '@/i18n';
@@ -67,6 +67,7 @@ function EmptyMonthMessage(props: EmptyMonthMessageProps): ReactElement {
 }
 
 export function CalendarScreen(): ReactElement {
+  const listStyle = useEdgeListStyle();
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
   const currentDayKey = useCurrentDayKey();
@@ -94,7 +95,7 @@ export function CalendarScreen(): ReactElement {
           keyExtractor={({ dayKey }) => dayKey}
           renderItem={({ item }) => <DiaryDayCard day={item} />}
           ItemSeparatorComponent={CardSeparator}
-          contentContainerStyle={LIST_CONTENT_STYLE}
+          contentContainerStyle={listStyle}
           // By default the list would scroll to keep a row in place when the grid gains a week.
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
-import { useDateFormat } from '@/i18n';
+import { capitalizeDate, useDateFormat } from '@/i18n';
 import { COMPACT_FONT_SCALE, SIZES, SPACING } from '@/theme';
 import type { DiaryMonth } from './diary-days';
 
@@ -42,7 +42,7 @@ export function MonthNavigation(props: MonthNavigationProps): ReactElement {
   const { month, onSelectMonth, onPressTitle } = props;
   const { t } = useTranslation();
   const { startDayKey } = month.range;
-  const title = useDateFormat().formatDay(startDayKey, 'monthYear');
+  const title = capitalizeDate(useDateFormat().formatDay(startDayKey, 'monthYear'));
 
   return (
     <View style={styles.row}>

@@ -48,8 +48,8 @@ export function DayList({ dayKey, header, footer, emptyContent }: DayListProps):
 
   const notices = (
     <>
-      {header}
       {isInCrisis && <CrisisNotice />}
+      {header}
       <SessionCard dayKey={dayKey} />
       {damagedEntryCount > 0 && (
         <Banner

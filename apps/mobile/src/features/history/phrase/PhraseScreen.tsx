@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 
 import {
   CardSeparator,
-  LIST_CONTENT_STYLE,
   NavigationBar,
   NotFoundScreen,
   PageTitle,
   QueryFallback,
   Screen,
   ScrollScreen,
+  useEdgeListStyle,
 } from '@/components';
 import { useCurrentDayKey, useRecordQuery } from '@/runtime';
 import { getSessionKey, readSession } from '@/storage/sessions';
@@ -20,6 +20,7 @@ import { SPACING } from '@/theme';
 import { PhraseDayCard } from './PhraseDayCard';
 
 export function PhraseScreen(): ReactElement {
+  const listStyle = useEdgeListStyle();
   const { dayKey, index = '0' } = useLocalSearchParams<{ dayKey: string; index?: string }>();
   const { t } = useTranslation();
   const currentDayKey = useCurrentDayKey();
@@ -48,7 +49,7 @@ export function PhraseScreen(): ReactElement {
           <PhraseDayCard dayKey={item} currentDayKey={currentDayKey} phrase={phrase.text} />
         )}
         ItemSeparatorComponent={CardSeparator}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={listStyle}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <PageTitle

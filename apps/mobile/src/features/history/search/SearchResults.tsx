@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import {
   CardSeparator,
   CenteredMessage,
-  LIST_CONTENT_STYLE,
   Text,
   useAnnouncement,
+  useEdgeListStyle,
 } from '@/components';
 import { useCurrentDayKey } from '@/runtime';
 import { SPACING } from '@/theme';
@@ -29,6 +29,7 @@ export const SearchResults = memo(function SearchResults({
   documents,
   query,
 }: SearchResultsProps): ReactElement {
+  const listStyle = useEdgeListStyle();
   const { t } = useTranslation();
   const currentDayKey = useCurrentDayKey();
   const listRef = useRef<FlashListRef<Entry>>(null);
@@ -66,7 +67,7 @@ export const SearchResults = memo(function SearchResults({
         <SearchResultCard entry={item} query={query} currentDayKey={currentDayKey} />
       )}
       ItemSeparatorComponent={CardSeparator}
-      contentContainerStyle={LIST_CONTENT_STYLE}
+      contentContainerStyle={listStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // By default the list would follow a row that also matches the next query.

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { LIST_CONTENT_STYLE } from '@/components';
+import { useEdgeListStyle } from '@/components';
 
 /** Holds a state that has no results. It scrolls, since the keyboard leaves little room. */
 export function SearchStateView({ children }: { children: ReactNode }): ReactElement {
+  const listStyle = useEdgeListStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[LIST_CONTENT_STYLE, styles.content]}
+      contentContainerStyle={[listStyle, styles.content]}
     >
       {children}
     </ScrollView>

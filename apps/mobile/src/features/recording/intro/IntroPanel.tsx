@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout, Card, PageTitle, Text } from '@/components';
-import { SPACING } from '@/theme';
+import { SPACING, useIsCompactLayout } from '@/theme';
 import { MicrophoneButton } from '../MicrophoneButton';
 import { RecordingSheet } from '../RecordingSheet';
 import { useRecordingControl } from '../use-recording-control';
@@ -19,10 +19,22 @@ export function IntroPanel(): ReactElement {
   const control = useRecordingControl('intro');
   const { introText, pendingRecordingId, hasIntro } = useIntro();
   const recordLabel = t(hasIntro ? 'recording.intro.recordAgain' : 'recording.intro.record');
+  // Beneath the cards, a small screen would hide it.
+  const isCompact = useIsCompactLayout();
+
+  const microphone = (
+    <View style={styles.record}>
+      <MicrophoneButton label={recordLabel} onPress={control.start} />
+      <Text variant="labelSmall" isCentered aria-hidden>
+        {recordLabel}
+      </Text>
+    </View>
+  );
 
   return (
     <>
       <PageTitle title={t('recording.intro.title')} subtitle={t('recording.intro.subtitle')} />
+      {isCompact && microphone}
       {pendingRecordingId && !control.isOpen && (
         <PendingIntroCard recordingId={pendingRecordingId} />
       )}
@@ -40,12 +52,7 @@ export function IntroPanel(): ReactElement {
           ))}
         </Card>
       )}
-      <View style={styles.record}>
-        <MicrophoneButton label={recordLabel} onPress={control.start} />
-        <Text variant="labelSmall" isCentered aria-hidden>
-          {recordLabel}
-        </Text>
-      </View>
+      {!isCompact && microphone}
       <RecordingSheet control={control} />
     </>
   );
