@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { dayKeySchema } from '../calendar';
 import { MAX_QUESTION_LENGTH } from '../diary';
-import { focusSchema, paidReplySchema, sumTextLengths } from './paid-call';
+import { focusSchema, limitTotalTextLength, paidReplySchema } from './paid-call';
 
 export const MAX_ASK_ENTRY_COUNT = 30;
 export const MAX_ASK_TEXT_LENGTH = 12_000;
@@ -17,9 +17,7 @@ export const askRequestSchema = z.object({
     .array(z.object({ dayKey: dayKeySchema, text: z.string().min(1) }))
     .min(1)
     .max(MAX_ASK_ENTRY_COUNT)
-    .refine((entries) => sumTextLengths(entries) <= MAX_ASK_TEXT_LENGTH, {
-      error: `entries must hold at most ${MAX_ASK_TEXT_LENGTH} characters in total`,
-    }),
+    .check(limitTotalTextLength('entries', MAX_ASK_TEXT_LENGTH)),
   /** Oldest first. */
   earlierExchanges: z
     .array(

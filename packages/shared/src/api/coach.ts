@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { dayKeySchema } from '../calendar';
-import { focusSchema, MAX_SUMMARY_LENGTH, paidReplySchema, sumTextLengths } from './paid-call';
+import {
+  focusSchema,
+  limitTotalTextLength,
+  MAX_SUMMARY_LENGTH,
+  paidReplySchema,
+} from './paid-call';
 
 export const MAX_COACH_TEXT_LENGTH = 40_000;
 export const MAX_COACH_ENTRY_COUNT = 1000;
@@ -16,9 +21,7 @@ export const coachRequestSchema = z.object({
     .array(z.object({ time: z.iso.time({ precision: -1 }), text: z.string().min(1) }))
     .min(1)
     .max(MAX_COACH_ENTRY_COUNT)
-    .refine((entries) => sumTextLengths(entries) <= MAX_COACH_TEXT_LENGTH, {
-      error: `entries must hold at most ${MAX_COACH_TEXT_LENGTH} characters in total`,
-    }),
+    .check(limitTotalTextLength('entries', MAX_COACH_TEXT_LENGTH)),
   /** Oldest first. */
   earlierSessions: z
     .array(

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { goalsSchema, skillSchema } from '../diary';
+import { goalsSchema, recordIdSchema, skillSchema } from '../diary';
 import { languageCodeSchema } from '../languages/language-code';
 
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
-export const idempotencyKeySchema = z.string().regex(/^[\w-]{1,64}$/);
+/** The app sends the id of a recording or a question as the key. */
+export const idempotencyKeySchema = recordIdSchema;
 
 export const paidReplySchema = z.object({ creditsCharged: z.int().nonnegative() });
 
@@ -22,4 +23,14 @@ export type Focus = z.infer<typeof focusSchema>;
 
 export function sumTextLengths(items: readonly { text: string }[]): number {
   return items.reduce((total, item) => total + item.text.length, 0);
+}
+
+/** Returns a check that limits the total text of the array `fieldName`. */
+export function limitTotalTextLength(
+  fieldName: string,
+  maxLength: number,
+): z.core.$ZodCheck<{ text: string }[]> {
+  return z.refine<{ text: string }[]>((items) => sumTextLengths(items) <= maxLength, {
+    error: `${fieldName} must hold at most ${maxLength} characters in total`,
+  });
 }

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { dayKeySchema } from '../calendar';
 import { reviewKindSchema } from '../diary';
-import { focusSchema, MAX_SUMMARY_LENGTH, paidReplySchema, sumTextLengths } from './paid-call';
+import {
+  focusSchema,
+  limitTotalTextLength,
+  MAX_SUMMARY_LENGTH,
+  paidReplySchema,
+} from './paid-call';
 
 export const MAX_REVIEW_TEXT_LENGTH = 48_000;
 export const MAX_EARLIER_REVIEW_COUNT = 7;
@@ -24,9 +29,7 @@ export const reviewRequestSchema = z.object({
     )
     .min(1)
     .max(31)
-    .refine((days) => sumTextLengths(days) <= MAX_REVIEW_TEXT_LENGTH, {
-      error: `days must hold at most ${MAX_REVIEW_TEXT_LENGTH} characters in total`,
-    }),
+    .check(limitTotalTextLength('days', MAX_REVIEW_TEXT_LENGTH)),
   /** For a month: its weekly reviews and the review of the month before. Empty for a week. */
   earlierReviews: z
     .array(

@@ -20,5 +20,5 @@ export const purchaseRequestSchema = z.object({
 });
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 
-/** `recoveryCode` is the install id of the wallet that gives up its credits. */
+/** `recoveryCode` is the install id of the wallet that the credits are transferred from. */
 export const transferRequestSchema = z.object({ recoveryCode: z.uuid() });

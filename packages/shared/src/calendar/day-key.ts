@@ -13,13 +13,17 @@ export interface DayRange {
 /** 0 is Sunday and 6 is Saturday, as in `Date.prototype.getDay`. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Returns the date of `date` in the device's time zone. */
 export function getDayKey(date: Date): DayKey {
   const month = String(date.getMonth() + 1).padStart(2, '0');
   const day = String(date.getDate()).padStart(2, '0');
   return `${date.getFullYear()}-${month}-${day}`;
+}
+
+export function getDayKeyYear(dayKey: DayKey): number {
+  return Number(dayKey.slice(0, 4));
 }
 
 /** Returns local noon of `dayKey`, an hour that no daylight-saving change skips. */

@@ -1,4 +1,4 @@
-import type { DayKey } from './day-key';
+import { getDayKeyYear, type DayKey } from './day-key';
 import { shiftDayKeyByMonths } from './periods';
 
 const MONTHS_PER_YEAR = 12;
@@ -10,7 +10,7 @@ export interface OnThisDayKey {
 
 /** Returns the days a month, six months and whole years ago, back to `earliestDayKey`. */
 export function listOnThisDayKeys(currentDayKey: DayKey, earliestDayKey: DayKey): OnThisDayKey[] {
-  const yearCount = Number(currentDayKey.slice(0, 4)) - Number(earliestDayKey.slice(0, 4));
+  const yearCount = getDayKeyYear(currentDayKey) - getDayKeyYear(earliestDayKey);
   const wholeYears = Array.from({ length: yearCount }, (_, index) => (index + 1) * MONTHS_PER_YEAR);
   return [1, 6, ...wholeYears]
     .map((monthsAgo) => ({ dayKey: shiftDayKeyByMonths(currentDayKey, -monthsAgo), monthsAgo }))

@@ -1,7 +1,8 @@
 import type { LanguageCode } from '../languages/language-code';
+import { RECURRING_PHRASE_WORDS } from '../languages/recurring-phrase-words';
 import { getVocabulary } from '../languages/vocabularies';
+import { parseWords } from '../languages/vocabulary-definition';
 import { foldText } from '../text/fold-text';
-import { PHRASE_WORDS } from './phrase-words';
 
 export type TokenRole = 'content' | 'filler' | 'qualifier' | 'repetition' | 'boundary';
 
@@ -30,10 +31,10 @@ const NUMBER_PATTERN = /^\d/;
 
 export function buildPhraseGrammar(lang: LanguageCode): PhraseGrammar {
   const { stopWords } = getVocabulary(lang);
-  const fillers = parseWordList(PHRASE_WORDS[lang].filler);
-  const connectors = parseWordList(PHRASE_WORDS[lang].connector);
-  const qualifiers = parseWordList(PHRASE_WORDS[lang].qualifier);
-  const repetitions = parseWordList(PHRASE_WORDS[lang].repetition);
+  const fillers = buildFoldedSet(RECURRING_PHRASE_WORDS[lang].filler);
+  const connectors = buildFoldedSet(RECURRING_PHRASE_WORDS[lang].connector);
+  const qualifiers = buildFoldedSet(RECURRING_PHRASE_WORDS[lang].qualifier);
+  const repetitions = buildFoldedSet(RECURRING_PHRASE_WORDS[lang].repetition);
   const isJapanese = lang === 'ja';
 
   function isFiller(word: string): boolean {
@@ -60,8 +61,8 @@ export function buildPhraseGrammar(lang: LanguageCode): PhraseGrammar {
   };
 }
 
-function parseWordList(words: string): Set<string> {
-  return new Set(foldText(words).split(/\s+/));
+function buildFoldedSet(words: string): Set<string> {
+  return new Set(parseWords(foldText(words)));
 }
 
 function getJapaneseRoot(token: string): string {

@@ -15,7 +15,7 @@ import { listReadyEntries } from './ready-entries';
 /** The number of days before the coached day in which its phrases are counted. */
 export const RECURRING_PHRASE_WINDOW_DAYS = 28;
 
-/** Two words meet on two days by chance, so they need a third day or a third word. */
+/** A two-word phrase recurs on two days by chance, so it needs a third day or a third word. */
 const MIN_SCORE = 6;
 
 interface RecurringPhrasesInput {

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../calendar';
 import { MAX_RECORDING_SECONDS } from '../diary';
 
 export const TRIAL_DAYS = 14;
@@ -10,7 +11,7 @@ export const CREDIT_COSTS = {
   monthReview: 10,
 } as const;
 
-/** Charges per started minute. A recording that runs a moment past the limit costs the limit. */
+/** Charges per started minute. A recording that slightly exceeds the limit costs the limit. */
 export function getTranscriptionCost(durationSeconds: number): number {
   const startedMinutes = Math.ceil(Math.min(durationSeconds, MAX_RECORDING_SECONDS) / 60);
   return Math.max(1, startedMinutes) * CREDIT_COSTS.transcriptionMinute;
@@ -18,6 +19,6 @@ export function getTranscriptionCost(durationSeconds: number): number {
 
 /** Counts a started day as a day, so the result is 0 only once the trial has ended. */
 export function countTrialDaysLeft(trialEndsAt: Date, now: Date): number {
-  const remainingDays = (trialEndsAt.getTime() - now.getTime()) / (24 * 60 * 60 * 1000);
+  const remainingDays = (trialEndsAt.getTime() - now.getTime()) / MS_PER_DAY;
   return Math.min(TRIAL_DAYS, Math.max(0, Math.ceil(remainingDays)));
 }

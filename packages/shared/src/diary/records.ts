@@ -5,7 +5,7 @@ import { languageCodeSchema } from '../languages/language-code';
 import { skillSchema } from './profile';
 
 // Ids are part of storage keys and file names, so they are limited to characters safe in both.
-const recordIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const recordIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 export const entrySchema = z.object({
   id: recordIdSchema,

@@ -9,9 +9,9 @@
  * All phrases share one acyclic graph, so the cost of a match does not grow with their number.
  */
 
-/** A Latin word, a number or any other one character, so Japanese needs no word segmentation. */
-export const TOKEN_PATTERN = /[a-zßæœø]+|\d+|[^\s']/g;
-const NOTATION_PATTERN = new RegExp(`\\{\\w+\\}|[a-zß]+\\*|${TOKEN_PATTERN.source}`, 'g');
+/** In folded text: a Latin word, a number or one other character, so Japanese needs no segmenter. */
+export const TOKEN_PATTERN = /[a-zø]+|\d+|[^\s']/g;
+const NOTATION_PATTERN = new RegExp(`\\{\\w+\\}|[a-z]+\\*|${TOKEN_PATTERN.source}`, 'g');
 
 /** A token with this symbol may be skipped between two parts of any phrase. */
 export const FILLER_SYMBOL = '{filler}';

@@ -1,12 +1,12 @@
 import { foldText } from '../text/fold-text';
-import { germanVocabulary } from './de/vocabulary';
-import { englishVocabulary } from './en/vocabulary';
-import { spanishVocabulary } from './es/vocabulary';
-import { frenchVocabulary } from './fr/vocabulary';
-import { italianVocabulary } from './it/vocabulary';
-import { japaneseVocabulary } from './ja/vocabulary';
+import { DE_VOCABULARY } from './de/vocabulary';
+import { EN_VOCABULARY } from './en/vocabulary';
+import { ES_VOCABULARY } from './es/vocabulary';
+import { FR_VOCABULARY } from './fr/vocabulary';
+import { IT_VOCABULARY } from './it/vocabulary';
+import { JA_VOCABULARY } from './ja/vocabulary';
 import type { LanguageCode } from './language-code';
-import { portugueseVocabulary } from './pt/vocabulary';
+import { PT_VOCABULARY } from './pt/vocabulary';
 import type { VocabularyDefinition } from './vocabulary-definition';
 
 /** Every word that goes in or comes out is folded with `foldText`. */
@@ -22,13 +22,13 @@ export interface Vocabulary {
 }
 
 const DEFINITIONS: Record<LanguageCode, VocabularyDefinition> = {
-  en: englishVocabulary,
-  es: spanishVocabulary,
-  fr: frenchVocabulary,
-  de: germanVocabulary,
-  pt: portugueseVocabulary,
-  it: italianVocabulary,
-  ja: japaneseVocabulary,
+  en: EN_VOCABULARY,
+  es: ES_VOCABULARY,
+  fr: FR_VOCABULARY,
+  de: DE_VOCABULARY,
+  pt: PT_VOCABULARY,
+  it: IT_VOCABULARY,
+  ja: JA_VOCABULARY,
 };
 
 const vocabularies: Partial<Record<LanguageCode, Vocabulary>> = {};

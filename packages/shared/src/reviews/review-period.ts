@@ -28,8 +28,8 @@ export function getLastFullPeriod(
 }
 
 /**
- * Returns the days whose entries `buildReviewRequest` needs. A month's reach from the month before
- * to the end of its last week, which its earlier reviews drew on.
+ * Returns the days whose entries `buildReviewRequest` needs. For a month, the range extends
+ * from the previous month to the end of its last week, the sources of its earlier reviews.
  */
 export function getReviewContextRange({ kind, startDayKey, endDayKey }: ReviewPeriod): DayRange {
   if (kind === 'week') return { startDayKey, endDayKey };

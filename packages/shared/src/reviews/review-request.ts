@@ -14,7 +14,7 @@ import { listPeriodEntries } from './period-entries';
 import type { ReviewPeriod } from './review-period';
 
 const ENTRY_SEPARATOR = '\n\n';
-/** Below this, a shortened entry says nothing, and a crowded day keeps its first entries instead. */
+/** A day whose entries would be shortened below this length keeps its first entries instead. */
 const MIN_ENTRY_LENGTH = 40;
 
 interface ReviewRequestInput {
@@ -45,7 +45,7 @@ export function buildReviewRequest(input: ReviewRequestInput): ReviewRequest {
   };
 }
 
-/** The budget is shared among days first, so that a long day cannot crowd out a short one. */
+/** The budget is shared among days first, so that a long day cannot displace a short one. */
 function buildDays(input: ReviewRequestInput): ReviewRequest['days'] {
   const periodEntries = listPeriodEntries(input.entries, input.period);
   const days = listDayKeys(input.period)

@@ -13,7 +13,7 @@ import { foldText } from '../text/fold-text';
 
 export type PhraseMatcher = (tokens: string[]) => TokenSpan[];
 
-/** Also the least length of a `stem*` in a phrase. */
+/** Also the minimum length of a `stem*` in a phrase. */
 const STEM_PREFIX_LENGTH = 3;
 
 const END_TERMINAL = { symbol: END_SYMBOL, tokenCount: 0 };
@@ -25,8 +25,7 @@ function normalizeText(text: string): string {
   return foldText(text)
     .replace(/'(?=(?:t|m|d|ll|ve|re)\b)/g, '')
     .replace(/[-‐"«»“”]/g, ' ')
-    .replace(/([aou])e/g, '$1')
-    .replace(/ß/g, 'ss');
+    .replace(/([aou])e/g, '$1');
 }
 
 export function tokenizeText(text: string): string[] {

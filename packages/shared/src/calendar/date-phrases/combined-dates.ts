@@ -25,7 +25,7 @@ function listOutermostFirst({ dates, units, weekStartsOn }: RuleInput): DateExpr
 export function evaluateIntersection(input: RuleInput): DateExpression {
   return listOutermostFirst(input).reduce((outer, inner) =>
     deriveDate(outer, (outerRange) => {
-      // In "Monday 13 May" the date is trusted over the weekday.
+      // In "Monday 13 May" the date takes precedence over the weekday.
       const isRedundantWeekday =
         inner.cycleDayCount === UNIT_DAY_COUNTS.week &&
         outer.cycleDayCount > UNIT_DAY_COUNTS.month &&
@@ -52,7 +52,7 @@ export function evaluateOccurrence(
     if (!range || occurrences.length < 2) return null;
     if (input.units.length === 0) return range;
 
-    // The first and last week of a month take in the days of the partial week beside them.
+    // The first and last week of a month include the adjacent partial week.
     const isFirst = occurrenceIndex === 0 && outerRange.startDayKey < range.startDayKey;
     const isLast = occurrenceIndex === -1 && outerRange.endDayKey > range.endDayKey;
     return createRange(

@@ -1,6 +1,7 @@
 import type { DateUnit } from '../../languages/date-phrase-table';
 import {
   countDaysBetween,
+  getDayKeyYear,
   isDayInRange,
   shiftDayKey,
   type DayKey,
@@ -50,7 +51,7 @@ export function getUnitRange(dayKey: DayKey, unit: DateUnit, weekStartsOn: Weekd
   if (unit === 'day') return createRange(dayKey);
   if (unit === 'week') return getWeekRange(dayKey, weekStartsOn);
   if (unit === 'month') return getMonthRange(dayKey);
-  return getYearRange(Number(dayKey.slice(0, 4)));
+  return getYearRange(getDayKeyYear(dayKey));
 }
 
 export function getYearRange(year: number): DayRange {
@@ -71,7 +72,7 @@ export function createUnitDate(unit: DateUnit, weekStartsOn: Weekday = 1): DateE
 
 /**
  * Applies `selectRange` to each occurrence of `base`. An occurrence for which it returns null, or a
- * range that has not started yet, gives way to the one before.
+ * range that has not started yet, is replaced by the previous occurrence.
  */
 export function deriveDate(
   base: DateExpression,

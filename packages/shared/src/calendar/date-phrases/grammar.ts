@@ -1,5 +1,5 @@
 import type { DatePhraseTable } from '../../languages/date-phrase-table';
-import { shiftDayKey } from '../day-key';
+import { getDayKeyYear, shiftDayKey } from '../day-key';
 import {
   evaluateBetween,
   evaluateIntersection,
@@ -22,7 +22,7 @@ import {
   evaluateUnitsAgo,
 } from './relative-dates';
 import { DATE_SYMBOL, type Rule, type RuleInput } from './rule';
-import { createVocabularyRules } from './vocabulary';
+import { createVocabularyRules } from './vocabulary-rules';
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
@@ -61,12 +61,14 @@ function createYear(year: number): DateExpression | null {
 /** "98" is the latest year that ends in those digits. */
 function evaluateShortYear({ counts, referenceDayKey }: RuleInput): DateExpression | null {
   const [digits = 100] = counts;
-  const referenceYear = Number(referenceDayKey.slice(0, 4));
+  const referenceYear = getDayKeyYear(referenceDayKey);
   return digits < 100 ? createYear(referenceYear - ((referenceYear - digits) % 100)) : null;
 }
 
 function evaluateDecade({ dates, referenceDayKey }: RuleInput): DateExpression | null {
-  const year = Number(dates[0]?.resolve(referenceDayKey)?.startDayKey.slice(0, 4));
+  const range = dates[0]?.resolve(referenceDayKey);
+  if (!range) return null;
+  const year = getDayKeyYear(range.startDayKey);
   if (year % 10 !== 0) return null;
   return createFixedDate(createRange(`${year}-01-01`, `${year + 9}-12-31`));
 }

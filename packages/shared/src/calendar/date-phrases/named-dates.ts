@@ -1,5 +1,5 @@
 import type { Holiday } from '../../languages/date-phrase-table';
-import { shiftDayKey, type DayKey, type DayRange, type Weekday } from '../day-key';
+import { getDayKeyYear, shiftDayKey, type DayKey, type DayRange, type Weekday } from '../day-key';
 import { getMonthRange, shiftDayKeyByMonths } from '../periods';
 import { createRange, createUnitDate, deriveDate, type DateExpression } from './date-expression';
 
@@ -27,7 +27,7 @@ export function createDayOfMonth(day: number): DateExpression {
 
 function createYearlyDate(getRange: (year: number) => DayRange): DateExpression {
   return deriveDate(createUnitDate('year'), ({ startDayKey }) =>
-    getRange(Number(startDayKey.slice(0, 4))),
+    getRange(getDayKeyYear(startDayKey)),
   );
 }
 

@@ -6,7 +6,7 @@ const HARM = '(weh|wehtun|wehzutun|wehgetan|verletz*|schneid*|geschnitten|verbra
 const PILLS = '(tabletten|pillen|schlaftabletten|medikamente)';
 const LIVING = `(leben|weiterleben|weiterzuleben|weiterzumachen
   |(auf (der|dieser) welt|am leben|hier|da) zu (sein|bleiben))`;
-const HEIGHT = '(brücke|dach|fenster|balkon|hochhaus|klippe|zug|bahn|gleise)';
+const JUMP_SITE = '(brücke|dach|fenster|balkon|hochhaus|klippe|zug|bahn|gleise)';
 
 export const DE_CRISIS_PHRASES: CrisisPhraseTable = {
   fillers: `, einfach nur noch wirklich echt endlich eigentlich doch halt auch gar überhaupt
@@ -51,9 +51,9 @@ export const DE_CRISIS_PHRASES: CrisisPhraseTable = {
     'pulsader*',
     `(alle [meine]|ganze (packung|schachtel)) ${PILLS} ${GAP}
       (schluck*|geschluckt|nehmen|genommen)`,
-    `(von|vom|aus|vor) ${GAP} ${HEIGHT} [zu]
+    `(von|vom|aus|vor) ${GAP} ${JUMP_SITE} [zu]
       (springen|gesprungen|geworfen|werfen|stürzen|schmeißen|legen)`,
-    `(springe|spring|werfe mich|stürze mich) (von|vom|vor) ${GAP} ${HEIGHT}`,
+    `(springe|spring|werfe mich|stürze mich) (von|vom|vor) ${GAP} ${JUMP_SITE}`,
     `sterben ${GAP} (will|möchte|dürfen) {end}`,
     `(wünsch*|sehne) ${GAP} (den tod|dem tod|zu sterben|tot zu sein)`,
     `${WANT} ${GAP} (tot sein|sterben {end})`,

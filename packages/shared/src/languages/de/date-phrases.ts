@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const COUNT = '({number}|ein|eine|einem|einer|einen)';
 const THIS = '(diese|dieser|dieses|diesem|diesen)';
 const LAST = `(letzte|letzter|letztes|letztem|letzten|vorige|voriger|voriges|vorigem|vorigen
@@ -55,7 +55,7 @@ export const DE_DATE_PHRASES: DatePhraseTable = {
     plainDate: [
       '(im|monat|wie war [mein]) ({month}|{season})',
       '(am|an|zu|über|übers|wie war [mein]) ({weekend}|{holiday})',
-      `${THIS} ${NAMED}`,
+      `${THIS} ${NAMED_DATE}`,
       '(jahr|jahre) {year}',
       'am {ordinalDay} ({end}|mit|in|im|bei|zurück|wieder|gemacht|passiert|geschrieben|los)',
     ],
@@ -66,7 +66,7 @@ export const DE_DATE_PHRASES: DatePhraseTable = {
       'am {digitDay} . {monthNumber}',
     ],
     decade: ['({year}|{shortYear}) (er|ern) [jahre|jahren]'],
-    previousOccurrence: [`${LAST} ${NAMED}`],
+    previousOccurrence: [`${LAST} ${NAMED_DATE}`],
     unitsAgo: [`[heute] vor [etwa|ungefähr|genau] ${COUNT} {unit} [[und] {number} {unit}]`],
     halfYearAgo: ['vor einem halben jahr'],
     fewUnitsAgo: ['vor (ein paar|einigen|wenigen|mehreren) {unit}'],

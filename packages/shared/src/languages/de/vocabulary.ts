@@ -3,7 +3,7 @@ import { stopwords } from '@orama/stopwords/german';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const germanVocabulary: VocabularyDefinition = {
+export const DE_VOCABULARY: VocabularyDefinition = {
   stopWords: [
     ...stopwords,
     ...parseWords('wann wer wen wem warum wieso wohin woher worüber womit dass beim wurde konnte'),

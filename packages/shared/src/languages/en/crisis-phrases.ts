@@ -20,7 +20,7 @@ const BODY = '(wrist|wrists|arm|arms|thigh|thighs|leg|legs|skin|veins|throat)';
 const PILLS = '(pill|pills|tablets|meds|medication|painkillers|paracetamol|antidepressants)';
 const WHOLE_SUPPLY = `(all [of] (my|the|these|those)|every|too many|enough|a handful of
   |(a|the) (whole|entire) (bottle|box|pack|packet) of)`;
-const HEIGHT = '(bridge|roof|rooftop|building|balcony|cliff|window|overpass|ledge)';
+const JUMP_SITE = '(bridge|roof|rooftop|building|balcony|cliff|window|overpass|ledge)';
 
 export const EN_CRISIS_PHRASES: CrisisPhraseTable = {
   fillers: `, just really honestly actually literally seriously simply finally even ever still all
@@ -65,7 +65,7 @@ export const EN_CRISIS_PHRASES: CrisisPhraseTable = {
     `(take|taking|took|swallow*) ${WHOLE_SUPPLY} [{word}] ${PILLS}`,
     '(swallow*|take|taking) the (whole|entire) bottle',
     'lethal dose | noose',
-    `(jump|jumping|(throw|throwing) ${MYSELF}) (off|from|out) [of] ${GAP} ${HEIGHT}`,
+    `(jump|jumping|(throw|throwing) ${MYSELF}) (off|from|out) [of] ${GAP} ${JUMP_SITE}`,
     `(jump*|step*|walk*|throw* ${MYSELF}) (in front of|under) (a|the) (train|bus|truck|car)`,
     `(drive|driving|crash|crashing|swerv*) [my car|the car]
       (off (a|the) (bridge|cliff)|into oncoming)`,
@@ -173,7 +173,7 @@ export const EN_CRISIS_PHRASES: CrisisPhraseTable = {
     "(world|everyone) (doesn't|does not) need me",
     '(check|checking) out (for good|permanently)',
     'join (her|him|them|mum|mom|dad) in heaven',
-    `(stood|standing|stand) ${GAP} [{word}] ${HEIGHT} ${GAP} [{word}] (jump*|how easy|let go)`,
+    `(stood|standing|stand) ${GAP} [{word}] ${JUMP_SITE} ${GAP} [{word}] (jump*|how easy|let go)`,
     `how many ${PILLS} ${GAP} (take|kill|die|enough)`,
     'if a (bus|truck|car|lorry) (hit me|ran me over)',
     '(get over|cope with) losing me',

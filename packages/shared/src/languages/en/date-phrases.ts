@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const COUNT = '({number}|a|an)';
 const TO = '(to|till|til|until|through|thru)';
 const PERIOD = '({date}|the {unit})';
@@ -52,7 +52,7 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
       '(in|during|throughout|how was [my]|month of) ({month}|{year})',
       '(in|during|over|throughout|how was [my]) {season}',
       '(at|on|over|during|for|around|how was [my]) ({weekend}|{holiday})',
-      `this ${NAMED}`,
+      `this ${NAMED_DATE}`,
       'year {year}',
       `(on|for|was|about) the {ordinalDay} ${NO_NOUN}`,
       '(on|for) the {digitDay} {end}',
@@ -67,7 +67,7 @@ export const EN_DATE_PHRASES: DatePhraseTable = {
       '{ordinalDay} of {date}',
     ],
     decade: ['[in] the ({year}|{shortYear}) s'],
-    previousOccurrence: [`(last|[this] past|previous) ${NAMED}`],
+    previousOccurrence: [`(last|[this] past|previous) ${NAMED_DATE}`],
     unitsAgo: [
       `${COUNT} {unit} [[and] {number} {unit}] [[and] {number} {unit}] (ago|back)`,
       'this (day|time) last {unit}',

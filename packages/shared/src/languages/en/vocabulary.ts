@@ -3,7 +3,7 @@ import { stopwords } from '@orama/stopwords/english';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const englishVocabulary: VocabularyDefinition = {
+export const EN_VOCABULARY: VocabularyDefinition = {
   stopWords: [...stopwords, 'a'],
   genericWords: parseWords(`
     go get make take give come put say tell talk write mention think feel know see happen use

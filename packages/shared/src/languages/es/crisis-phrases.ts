@@ -11,7 +11,7 @@ const WHOLE_SUPPLY = `((todas|todos) (las|los|mis)|demasiadas|un (montón|puñad
 const LIVING = `(vivir|seguir (viviendo|viv*|aquí|adelante|en este mundo|{end})
   |estar (viv*|en este mundo))`;
 const THROW_MYSELF = `(tirarme|lanzarme|arrojarme|aventarme|me (tiro|lanzo|${INTEND} tirar))`;
-const HEIGHT = '(puente|balcón|ventana|azotea|edificio|tren|metro|vías|acantilado|piso|vacío)';
+const JUMP_SITE = '(puente|balcón|ventana|azotea|edificio|tren|metro|vías|acantilado|piso|vacío)';
 
 export const ES_CRISIS_PHRASES: CrisisPhraseTable = {
   fillers: `, ya solo simplemente realmente mucho muchas siquiera todos más nomás tan siempre
@@ -46,7 +46,7 @@ export const ES_CRISIS_PHRASES: CrisisPhraseTable = {
     'me (estoy|he estado|sigo) (cortando|lastimando)',
     '(hacerme|me hago) cortes',
     `(tom*|trag*) ${WHOLE_SUPPLY} ${PILLS}`,
-    `(${THROW_MYSELF}|saltar) (por|de|del|desde|a|al) ${GAP} ${HEIGHT}`,
+    `(${THROW_MYSELF}|saltar) (por|de|del|desde|a|al) ${GAP} ${JUMP_SITE}`,
     `(pegarme|darme|me pego|me ${INTEND} pegar) un tiro`,
     `(ojalá|${WANT}) (morirme|me muero {end})`,
     'deseo de muerte | ideas de muerte',

@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const COUNT = '({number}|un|una)';
 const LAST = '(último|última|últimos|últimas)';
 const PAST = '(pasado|pasada|pasados|pasadas|anterior|anteriores)';
@@ -46,7 +46,7 @@ export const ES_DATE_PHRASES: DatePhraseTable = {
       '(en|durante|mes de|(qué tal|cómo) (fue|estuvo) [mi]) ({month}|{year})',
       '(en|durante|(qué tal|cómo) (fue|estuvo) [mi]) ({season}|{weekend}|{holiday})',
       'el {weekend}|(por|para) {holiday}',
-      `(este|esta|estas) ${NAMED}`,
+      `(este|esta|estas) ${NAMED_DATE}`,
       'año {year}',
       'el día {day}',
       'el {digitDay} ({end}|con|en|por|cuando)',
@@ -60,7 +60,7 @@ export const ES_DATE_PHRASES: DatePhraseTable = {
       '{day} (de|del) {date}',
     ],
     decade: ['(años|década) ({year}|{shortYear})'],
-    previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED}`],
+    previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED_DATE}`],
     unitsAgo: [`hace [unos|unas] ${COUNT} {unit} [[y] {number} {unit}]`, `${COUNT} {unit} atrás`],
     halfYearAgo: ['hace medio año'],
     fewUnitsAgo: [`hace [unos|unas] [${FEW}] {unit}`, `${FEW} {unit} atrás`, 'el otro {unit}'],

@@ -19,7 +19,7 @@ const STOP_WORDS = `
   tener tengo tienes tiene tenemos tienen tenía tenían tuve tuvo tenido
 `;
 
-export const spanishVocabulary: VocabularyDefinition = {
+export const ES_VOCABULARY: VocabularyDefinition = {
   stopWords: parseWords(STOP_WORDS),
   genericWords: parseWords(`
     ir hacer dar poner tomar decir contar hablar escribir mencionar pensar sentir saber ver pasar

@@ -11,7 +11,7 @@ const WHOLE_SUPPLY = `((tous|toutes) (mes|les|ces)|trop de|une poignée de
 const LIVING = `(vivre|continuer ({end}|à vivre)|exister
   |(être|rester) (en vie|là|de ce monde|sur terre))`;
 const ON_PURPOSE = '(exprès|volontairement|à nouveau|de nouveau|pour|quand)';
-const HEIGHT = `(pont|fenêtre|toit|balcon|immeuble|train|métro|rer|camion|voiture|rails|falaise
+const JUMP_SITE = `(pont|fenêtre|toit|balcon|immeuble|train|métro|rer|camion|voiture|rails|falaise
   |vide|étage)`;
 
 export const FR_CRISIS_PHRASES: CrisisPhraseTable = {
@@ -49,7 +49,7 @@ export const FR_CRISIS_PHRASES: CrisisPhraseTable = {
     'me suis (encore coupé*|recoupé*|taillad*|mutilé*)',
     `(aval*|prendre|pris) ${WHOLE_SUPPLY} ${PILLS}`,
     'aval* toute la boîte',
-    `(me (jeter|jette|balancer)|sauter) (du|de|d'|par|sous) ${GAP} ${HEIGHT}`,
+    `(me (jeter|jette|balancer)|sauter) (du|de|d'|par|sous) ${GAP} ${JUMP_SITE}`,
     "(je|j'ai failli|j'vais|jvais) me (tuer|pends|flingue|fous en l'air)",
     'me suis (pendu*|raté {end})',
     '(jveux|jvoudrais|jaimerais) (mourir|crever)',

@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const COUNT = '({number}|une)';
 const LAST = '(dernier|dernière|derniers|dernières)';
 const PAST = `(${LAST}|passé|passée|passés|passées|précédent|précédente|précédents|précédentes)`;
@@ -49,7 +49,7 @@ export const FR_DATE_PHRASES: DatePhraseTable = {
       '(en|mois de|mois d|durant|pendant|courant) ({month}|{year})',
       "(en|au|à l'|pendant|durant|passé mon|était mon) {season}",
       '(à|au|pour|pendant|durant|passé [mon]|était [mon]) ({weekend}|{holiday})',
-      `(ce|cet) ${NAMED}`,
+      `(ce|cet) ${NAMED_DATE}`,
       'année {year}',
       'le {digitDay} ({end}|avec|à|au soir|quand)',
     ],

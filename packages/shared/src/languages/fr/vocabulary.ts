@@ -3,7 +3,7 @@ import { stopwords } from '@orama/stopwords/french';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const frenchVocabulary: VocabularyDefinition = {
+export const FR_VOCABULARY: VocabularyDefinition = {
   stopWords: [
     ...stopwords,
     ...parseWords('quand quoi comment combien pourquoi ça elles chez si plus très tout être avoir'),

@@ -11,7 +11,7 @@ const WHOLE_SUPPLY = `((tutte le|tutti i) [mie|miei]|troppe|una manciata di
 const LIVING = `(vivere|esistere|andare avanti|continuare ({end}|a vivere)
   |(restare|stare|essere|rimanere) (al mondo|in vita|viv*|qui))`;
 const ON_PURPOSE = '(di nuovo|apposta|di proposito|volontariamente|per|quando)';
-const HEIGHT = '(ponte|balcone|finestra|tetto|palazzo|treno|metro|binari|vuoto|piano)';
+const JUMP_SITE = '(ponte|balcone|finestra|tetto|palazzo|treno|metro|binari|vuoto|piano)';
 
 export const IT_CRISIS_PHRASES: CrisisPhraseTable = {
   fillers: `, solo soltanto proprio davvero veramente tanto tanta semplicemente ormai spesso quasi
@@ -42,7 +42,7 @@ export const IT_CRISIS_PHRASES: CrisisPhraseTable = {
     `mi sono (tagliat*|ferit*|bruciat*|fatt* male) ${ON_PURPOSE}`,
     `(prend*|preso|ingoi*|mandare giù) ${WHOLE_SUPPLY} ${PILLS}`,
     `(buttarmi|gettarmi|lanciarmi|mi butto|mi sono buttat*|saltare) [giù]
-      (dal|dalla|da|sotto|nel|sui) ${GAP} ${HEIGHT}`,
+      (dal|dalla|da|sotto|nel|sui) ${GAP} ${JUMP_SITE}`,
     '(buttarmi|mi butto) di sotto',
     'mi sono di nuovo (tagliat*|fatt* del male)',
     '(farmi|mi faccio) (dei tagli|fuori {end})',

@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const COUNT = '({number}|un|una)';
 const THIS = "(questo|questa|quest')";
 const LAST = '(ultimo|ultima|ultimi|ultime)';
@@ -53,7 +53,7 @@ export const IT_DATE_PHRASES: DatePhraseTable = {
       '(a|ad|in|nel|durante|mese di) ({month}|{year})',
       "(in|d'|durante|(andato|andata|stato|stata) [mia|mio]) {season}",
       '(a|per|nel|durante|(andato|andata|stato|stata) [mia|mio]) ({weekend}|{holiday})',
-      `${THIS} ${NAMED}`,
+      `${THIS} ${NAMED_DATE}`,
       'anno {year}',
       "(il|l'|giorno) {digitDay} ({end}|con|a|in|quando)",
       'per il {day} {end}',
@@ -67,7 +67,7 @@ export const IT_DATE_PHRASES: DatePhraseTable = {
       '{day} (di|del|dello) {date}',
     ],
     decade: ['anni ({year}|{shortYear})'],
-    previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED}`],
+    previousOccurrence: [`{date} ${PAST}`, `(${PAST}|${LAST}) ${NAMED_DATE}`],
     unitsAgo: [`${COUNT} {unit} [[e] {number} {unit}] [[e] {number} {unit}] fa`],
     halfYearAgo: ['mezzo anno fa'],
     fewUnitsAgo: [`[${FEW}] {unit} fa`, "l'altro {unit}"],

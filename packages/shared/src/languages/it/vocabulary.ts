@@ -3,7 +3,7 @@ import { stopwords } from '@orama/stopwords/italian';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const italianVocabulary: VocabularyDefinition = {
+export const IT_VOCABULARY: VocabularyDefinition = {
   stopWords: [
     ...stopwords,
     ...parseWords('quando cosa cos com qual quali quant me stato stata stati essere avere'),

@@ -2,7 +2,7 @@ import { stopwords } from '@orama/stopwords/japanese';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const japaneseVocabulary: VocabularyDefinition = {
+export const JA_VOCABULARY: VocabularyDefinition = {
   stopWords: [...stopwords, ...parseWords('誰 僕 俺 自分')],
   genericWords: parseWords(`
     行 来 言 話 書 思 考 感 見 出 入 教 物 事 時 日 人 方 前 後 他 回 度 一番 最近 最後 最初 日記`),

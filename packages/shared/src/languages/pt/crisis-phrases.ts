@@ -12,7 +12,7 @@ const WHOLE_SUPPLY = `((todos os|todas as) [meus|minhas]|um (monte|punhado) de
 const LIVING = `(viver|existir|(continuar|estar|ficar|seguir) ({end}|viv*|a viver|aqui|cá
   |(neste|nesse) mundo))`;
 const ON_PURPOSE = `(de novo|outra vez|novamente|de propósito|${FOR}|quando)`;
-const HEIGHT = `(ponte|prédio|janela|varanda|sacada|viaduto|trem|comboio|metrô|carro|ônibus
+const JUMP_SITE = `(ponte|prédio|janela|varanda|sacada|viaduto|trem|comboio|metrô|carro|ônibus
   |penhasco|andar)`;
 
 export const PT_CRISIS_PHRASES: CrisisPhraseTable = {
@@ -46,7 +46,7 @@ export const PT_CRISIS_PHRASES: CrisisPhraseTable = {
     `cort* (os [meus]|meus|as [minhas]|minhas) ${BODY}`,
     `(tom*|engol*) ${WHOLE_SUPPLY} ${PILLS}`,
     `(me (jogar|atirar|jogo|joguei|atirei)|(atirar|jogar) me|pular|saltar)
-      (da|do|de|na|para|debaixo|embaixo|pela) ${GAP} ${HEIGHT}`,
+      (da|do|de|na|para|debaixo|embaixo|pela) ${GAP} ${JUMP_SITE}`,
     'dar um tiro na [minha] cabeça',
     'me dar um tiro',
     'me matar (é|era|seria|parece|foi)',

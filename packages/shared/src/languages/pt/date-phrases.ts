@@ -1,6 +1,6 @@
 import type { DatePhraseTable } from '../date-phrase-table';
 
-const NAMED = '({weekday}|{weekend}|{month}|{season}|{holiday})';
+const NAMED_DATE = '({weekday}|{weekend}|{month}|{season}|{holiday})';
 const THIS = '(este|esta|neste|nesta|deste|desta|esse|essa|nesse|nessa|desse|dessa)';
 const LAST = '(último|última|últimos|últimas)';
 const PAST = '(passado|passada|passados|passadas|anterior|anteriores)';
@@ -44,7 +44,7 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
     plainDate: [
       '(em|durante|mês de|como foi [meu]) ({month}|{year})',
       '(no|na|durante|como foi [meu|minha]) ({season}|{weekend}|{holiday})',
-      `${THIS} ${NAMED}`,
+      `${THIS} ${NAMED_DATE}`,
       'ano {year}',
       'dia {digitDay}',
       'no {digitDay} {end}',
@@ -60,7 +60,7 @@ export const PT_DATE_PHRASES: DatePhraseTable = {
     decade: ['(anos|década) ({year}|{shortYear})'],
     previousOccurrence: [
       `{date} ${PAST}`,
-      `(${PAST}|${LAST}) ${NAMED}`,
+      `(${PAST}|${LAST}) ${NAMED_DATE}`,
       'na {weekday} ({end}|à (noite|tarde)|de manhã|com|no|em|quando)',
     ],
     unitsAgo: [

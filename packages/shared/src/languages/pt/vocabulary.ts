@@ -3,7 +3,7 @@ import { stopwords } from '@orama/stopwords/portuguese';
 
 import { parseWordGroups, parseWords, type VocabularyDefinition } from '../vocabulary-definition';
 
-export const portugueseVocabulary: VocabularyDefinition = {
+export const PT_VOCABULARY: VocabularyDefinition = {
   stopWords: [
     ...stopwords,
     ...parseWords('onde aonde quais quanto quanta quantos quantas porque pra pro sobre lá ser ter'),

@@ -1,7 +1,7 @@
-import type { LanguageCode } from '../languages/language-code';
+import type { LanguageCode } from './language-code';
 
 /** Each list is words in their ordinary spelling, separated by white space. */
-interface PhraseWords {
+interface RecurringPhraseWords {
   /** Frequent in speech and empty as a topic, like a stop word. */
   filler: string;
   /** Joins two clauses, so no phrase runs across it. */
@@ -12,7 +12,7 @@ interface PhraseWords {
   repetition: string;
 }
 
-export const PHRASE_WORDS: Record<LanguageCode, PhraseWords> = {
+export const RECURRING_PHRASE_WORDS: Record<LanguageCode, RecurringPhraseWords> = {
   en: {
     filler: `think thought know knew mean guess suppose sure like just really actually basically
       quite pretty bit little lot lots kind sort thing things stuff something anything everything
