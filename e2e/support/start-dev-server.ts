@@ -75,7 +75,9 @@ async function buildBundles(appUrl: string): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
-    await page.goto(appUrl, { timeout: START_TIMEOUT_MS });
+    page.setDefaultTimeout(START_TIMEOUT_MS);
+    const [response] = await Promise.all([page.waitForResponse(/\.bundle\?/), page.goto(appUrl)]);
+    if (!response.ok()) throw new Error(`Status ${response.status()} for ${response.url()}`);
     await page.waitForFunction(() => 'sottoDev' in globalThis, null, { timeout: 60_000 });
   } finally {
     await browser.close();
