@@ -84,6 +84,8 @@ test('recording without credits or consent', async ({ app, capture, relay }) => 
   await app.goBack();
   await app.openTab('diary');
   await capture('without-consent-card', t('entries.waiting.needsConsent'));
-  await app.tap(t('common.retry'));
+  await app.typeEntry('Cooked properly for once, with the radio on.');
+  await app.tap(t('coaching.finish'));
+  await app.tap(t('coaching.finishAnyway'));
   await capture('without-consent-prompt', t('credits.consent.message'));
 });
