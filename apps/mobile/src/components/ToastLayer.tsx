@@ -38,6 +38,8 @@ export function ToastLayer(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
+      // Before the first toast, the default type renders a button with no label.
+      type="message"
       topOffset={insets.top + HEADER_HEIGHT}
       visibilityTime={VISIBILITY_MS}
     />

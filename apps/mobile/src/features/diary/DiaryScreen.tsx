@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CenteredMessage, IconButton, PageTitle, Screen } from '@/components';
-import { LatestTryCard } from '@/features/coaching';
+import { LatestTryCard, useIsDayInCrisis } from '@/features/coaching';
 import { DayList, OnThisDayCard } from '@/features/history';
 import { useDateFormat } from '@/i18n';
 import { useCurrentDayKey } from '@/runtime';
@@ -17,8 +17,10 @@ export function DiaryScreen(): ReactElement {
   const { t } = useTranslation();
   const currentDayKey = useCurrentDayKey();
   const { formatDay } = useDateFormat();
-  const latestTry = <LatestTryCard currentDayKey={currentDayKey} />;
-  const onThisDay = <OnThisDayCard currentDayKey={currentDayKey} />;
+  // Beside the crisis notice, nothing else asks for attention.
+  const isInCrisis = useIsDayInCrisis(currentDayKey);
+  const latestTry = !isInCrisis && <LatestTryCard currentDayKey={currentDayKey} />;
+  const onThisDay = !isInCrisis && <OnThisDayCard currentDayKey={currentDayKey} />;
 
   const header = (
     <PageTitle
@@ -49,7 +51,7 @@ export function DiaryScreen(): ReactElement {
         header={
           <>
             <WeekStrip currentDayKey={currentDayKey} />
-            <DiaryNotices currentDayKey={currentDayKey} />
+            {!isInCrisis && <DiaryNotices currentDayKey={currentDayKey} />}
           </>
         }
         footer={

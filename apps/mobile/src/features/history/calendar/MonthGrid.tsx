@@ -72,7 +72,12 @@ export function MonthGridLegend(): ReactElement {
         </Text>
       </View>
       <View style={styles.legendItem}>
-        <View style={[styles.swatch, { backgroundColor: colors.accentTint }]} />
+        <View
+          style={[
+            styles.swatch,
+            { backgroundColor: colors.accentTint, borderColor: colors.accent },
+          ]}
+        />
         <Text variant="caption" color="textMuted">
           {t('history.calendar.coached')}
         </Text>
@@ -94,5 +99,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 14, height: 14, borderRadius: RADII.round },
+  swatch: { width: 14, height: 14, borderWidth: 1, borderRadius: RADII.round },
 });
