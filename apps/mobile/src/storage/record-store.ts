@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/services/storage';
 import { KeyIndex } from './key-index';
 
 // Android 11 and earlier bind at most 999 SQL variables per statement.
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 // A compiled schema parses several times as fast, but compiling costs as much as 100 records.
 const MIN_COMPILED_READ_SIZE = 100;
