@@ -16,9 +16,12 @@ export interface PhraseGrammar {
 
 // Punctuation and line breaks are tokens too, so that no phrase runs across them.
 const SPACED_TOKEN_PATTERN = /[^\s.,;:!?¿¡…()"“”„«»—–[\]]+|[^ \u00a0]/g;
-/** A Japanese token is a run of kanji or katakana with its particle or its inflection. */
+/**
+ * A Japanese token is a run of kanji or katakana with its particle or its inflection. A run of
+ * Latin words is one token, because Japanese tokens are joined without spaces.
+ */
 const JAPANESE_TOKEN_PATTERN =
-  /[おご]?[一-鿿々ァ-ヺー\w]+(?:[をはも]|が(?![らりるれっ])|[ぁ-ゖ]*)|[ぁ-ゖー]+|\S|\n/g;
+  /\w+(?:[ '’]\w+)+|[おご]?[一-鿿々ァ-ヺー\w]+(?:[をはも]|が(?![らりるれっ])|[ぁ-ゖ]*)|[ぁ-ゖー]+|\S|\n/g;
 const JAPANESE_INFLECTION_PATTERN = /[ぁ-ゖ]+$/;
 const JAPANESE_FINAL_PARTICLE_PATTERN = /([^ぁ-ゖ])[がをはもにのとへで]$/;
 /** Shorter runs of hiragana are nearly always grammar. */

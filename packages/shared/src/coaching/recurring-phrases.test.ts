@@ -124,3 +124,9 @@ test('takes no phrase from an entry of the day with crisis language', () => {
     [],
   );
 });
+
+test('keeps the spaces between Latin words in a Japanese phrase', () => {
+  const text = 'New Yorkの会議。';
+
+  expect(findPhraseTexts(text, [text, text], 'ja')).toEqual(['New Yorkの会議']);
+});

@@ -1,12 +1,14 @@
+import { useFocusEffect } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Banner, LIST_CONTENT_STYLE, PageTitle, QueryFallback, Screen } from '@/components';
 import { CrisisNotice } from '@/features/safety';
-import { useIsOnline, useRecordMutation, useRecordQuery } from '@/runtime';
+import { useIsOnline, useRecordMutation, useRecordQuery, useRuntime } from '@/runtime';
 import { ASK_MESSAGE_PREFIX, clearAskMessages, readAskMessages } from '@/storage/ask-messages';
+import { preloadDiary } from './answer-question';
 import { EmptyThread } from './EmptyThread';
 import { groupExchanges } from './exchanges';
 import { QuestionBox } from './QuestionBox';
@@ -17,11 +19,12 @@ import { useQuestionSubmission } from './use-question-submission';
 
 export function AskScreen(): ReactElement {
   const { t } = useTranslation();
+  const { store } = useRuntime();
   const isOnline = useIsOnline();
   const thread = useRecordQuery({
     queryKey: ['askThread'],
     keyPrefixes: [ASK_MESSAGE_PREFIX],
-    read: async (store) => groupExchanges(await readAskMessages(store)),
+    read: async () => groupExchanges(await readAskMessages(store)),
   });
   const clearThread = useRecordMutation(clearAskMessages);
   const answering = useAnswering();
@@ -30,6 +33,8 @@ export function AskScreen(): ReactElement {
   );
   const exchanges = thread.isError ? undefined : thread.data;
   const notice = unsavedQuestion?.isCrisis ? <CrisisNotice /> : null;
+
+  useFocusEffect(useCallback(() => void preloadDiary(store), [store]));
 
   function handleSubmit(text: string, clearText?: () => void): void {
     if (answering.isPending) return;

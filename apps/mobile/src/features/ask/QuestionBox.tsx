@@ -6,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CharacterCounter, IconButton, Text, TextField } from '@/components';
 import { useHasTrialEnded } from '@/features/credits';
-import { useRuntime } from '@/runtime';
 import { SPACING } from '@/theme';
-import { preloadDiary } from './answer-question';
 
 const MAX_FIELD_HEIGHT = 132;
 
@@ -20,7 +18,6 @@ interface QuestionBoxProps {
 
 export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactElement {
   const { t } = useTranslation();
-  const { store } = useRuntime();
   const hasTrialEnded = useHasTrialEnded();
   const [text, setText] = useState('');
   const question = text.trim();
@@ -40,7 +37,6 @@ export function QuestionBox({ isWaiting, onSubmit }: QuestionBoxProps): ReactEle
           variant="pill"
           value={text}
           onChangeText={setText}
-          onFocus={() => void preloadDiary(store)}
           multiline
           enterKeyHint="send"
           submitBehavior="submit"

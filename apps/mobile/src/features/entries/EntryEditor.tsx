@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import {
+  announceMessage,
   Button,
   CharacterCounter,
   LIST_CONTENT_STYLE,
-  presentToast,
   Screen,
   TextField,
 } from '@/components';
@@ -40,7 +40,7 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
     await saveEntryText(runtime, entry, text.trim());
     Keyboard.dismiss();
     runtime.services.system.playHaptic('success');
-    presentToast(t('entries.saved'));
+    announceMessage(t('entries.saved'));
   });
 
   const footer = (

@@ -25,8 +25,16 @@ export function RecordingDetail(props: RecordingDetailProps): ReactElement {
       ? null
       : describeRecording(t, entry, transcription.state);
 
-  const footer = description && (
-    <Button label={description.retryLabel} onPress={transcription.retry} />
+  const footer = (
+    <>
+      {description && <Button label={description.retryLabel} onPress={transcription.retry} />}
+      <Button
+        label={t('entries.typeInstead')}
+        icon={Keyboard}
+        variant="secondary"
+        onPress={onTypeInstead}
+      />
+    </>
   );
 
   return (
@@ -44,12 +52,6 @@ export function RecordingDetail(props: RecordingDetailProps): ReactElement {
       ) : (
         <CenteredMessage isBusy title={t('entries.transcribing')} />
       )}
-      <Button
-        label={t('entries.typeInstead')}
-        icon={Keyboard}
-        variant="secondary"
-        onPress={onTypeInstead}
-      />
       <HelpLink />
     </ScrollScreen>
   );

@@ -41,7 +41,7 @@ export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement 
   return (
     <View style={cards.length > 0 && styles.cards}>
       {hasInvitation && (
-        <View style={styles.invitation}>
+        <View style={[styles.invitation, unreadyCards.length === 0 && styles.loneInvitation]}>
           <Message title={t('reviews.emptyTitle')} message={t('reviews.emptyMessage')}>
             <Button label={t('reviews.goToDiary')} onPress={navigateToDiary} />
           </Message>
@@ -61,4 +61,5 @@ export function LatestPeriods({ reviews }: { reviews: Review[] }): ReactElement 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.md, paddingBottom: SPACING.md },
   invitation: { paddingVertical: SPACING.md },
+  loneInvitation: { marginTop: '20%' },
 });

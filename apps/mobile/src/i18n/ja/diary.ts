@@ -6,7 +6,7 @@ export const diary: UninflectedCatalogue['diary'] = {
   record: '声で記録する',
   type: '書く',
   emptyTitle: 'いま、心にあることは？',
-  emptyMessage: 'マイクをタップして話してください。\nひとことで十分です。',
+  emptyMessage: 'マイクをタップして話すだけ。\nひとことで十分です。',
   offline: 'オフラインです。録音と文字入力はできます。',
   finishYesterday: '昨日の振り返りがまだです。今しますか？',
   quietDayTitle: '静かな一日',

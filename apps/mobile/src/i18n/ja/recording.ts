@@ -28,7 +28,7 @@ export const recording: UninflectedCatalogue['recording'] = {
   approveMessage: '合計で{{cost}}クレジットです。日記から1件ずつ文字にすることもできます。',
   approve: '文字にする',
   intro: {
-    title: 'あなたのことをコーチに少し教えてください',
+    title: 'コーチに自己紹介を',
     subtitle: '2分まで話せます。コーチングが、あなたの暮らしに合ったものになります。',
     promptLife: '最近はどんな毎日ですか？',
     promptPeople: '大切な人は誰ですか？',

@@ -13,7 +13,7 @@ import { countEntriesByDay, ENTRY_PREFIX } from '@/storage/entries';
 import type { RecordStore } from '@/storage/record-store';
 import { listSessionDayKeys, SESSION_PREFIX } from '@/storage/sessions';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const DIARY_DAY_PREFIXES = [ENTRY_PREFIX, SESSION_PREFIX];
 
 const MAX_DAY_KEY = '9999-12-31';
