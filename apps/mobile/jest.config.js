@@ -26,13 +26,15 @@ function createProject(platform) {
     },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    // React uses these for every element, and a lookup of a global is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  // The first test of a file loads every route.
+  // With a cold cache, the first launch also transforms the whole app.
   testTimeout: 60_000,
   // Jest's default leaves one of two cores idle.
   maxWorkers: '100%',

@@ -1,6 +1,6 @@
 import { shiftDayKey, type DiaryRecords, type Profile } from '@sotto/shared';
 
-import { openRuntime, type Runtime } from '@/runtime';
+import { openRuntime, type Runtime } from '@/runtime/open-runtime';
 import { readDiaryRecords, saveDiaryRecords } from '@/storage/diary-records';
 import { RecordStore } from '@/storage/record-store';
 import { updatePreferences, updateProfile } from '@/storage/settings';

@@ -1,45 +1,15 @@
-import type { DiaryRecords, Profile } from '@sotto/shared';
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
-import { openRuntime } from '@/runtime';
 import { ServicesContext } from '@/services';
-import { saveDiaryRecords } from '@/storage/diary-records';
-import { updatePreferences, updateProfile, type Preferences } from '@/storage/settings';
-import { createFakePhone, type FakePhone } from './fake-phone';
+import { installFakeClock } from './clock';
+import type { FakePhone } from './fake-phone';
 import { KillSwitch } from './kill-switch';
+import { createOnboardedPhone, type PhoneContents } from './open-diary';
 
-/** A Monday. Tests start at 21:00 on this day unless they set another time. */
-export const TODAY = '2027-01-11';
+export { TODAY } from './clock';
+export { createOnboardedPhone };
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(`${TODAY}T21:00:00`) });
-});
-
-interface PhoneContents extends Partial<DiaryRecords> {
-  profile?: Partial<Profile>;
-  preferences?: Partial<Preferences>;
-  wallet?: { credits: number; trialDaysLeft: number };
-}
-
-/** A phone whose user has finished onboarding and agreed to AI. */
-export async function createOnboardedPhone(contents: PhoneContents = {}): Promise<FakePhone> {
-  const { profile, preferences, wallet, ...records } = contents;
-  const phone = createFakePhone();
-  if (wallet) phone.relay.initialWallet = wallet;
-
-  const { store } = await openRuntime(phone);
-  await updateProfile(store, { onboarded: true, goals: ['Sleep better'], ...profile });
-  await updatePreferences(store, { hasAiConsent: true, ...preferences });
-  await saveDiaryRecords(store, {
-    entries: [],
-    sessions: [],
-    reviews: [],
-    askMessages: [],
-    ...records,
-  });
-  phone.keyValueStorage.readKeys = [];
-  return phone;
-}
+beforeEach(installFakeClock);
 
 /** Renders the real routes on `phone`, and waits for the first screen. */
 export async function launchApp(phone: FakePhone, initialUrl = '/') {
@@ -70,6 +40,14 @@ export async function launchOnboardedApp(contents: PhoneContents = {}, initialUr
   return phone;
 }
 
-export async function advanceTime(durationMs: number) {
+export async function launchOfflineApp(contents: PhoneContents = {}, initialUrl = '/') {
+  const phone = await createOnboardedPhone(contents);
+  phone.network.setOnline(false);
+  await launchApp(phone, initialUrl);
+  return phone;
+}
+
+/** The default is long enough for the queries and renders that an action starts. */
+export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

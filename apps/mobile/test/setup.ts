@@ -18,4 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The test renderer has no native views, and a sheet warns when its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
+// The preset makes this a `jest.fn`, which retains the millions of calls by React's profiler.
+performance.now = () => Date.now();
+
 configure({ asyncUtilTimeout: 3000 });

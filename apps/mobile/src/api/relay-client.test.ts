@@ -1,9 +1,11 @@
 import type { AskRequest } from '@sotto/shared';
 
-import { openRuntime } from '@/runtime';
-import { readProfile, updatePreferences } from '@/storage/settings';
-import { createFakePhone } from '@test/fake-phone';
+import { openRuntime } from '@/runtime/open-runtime';
+import { readProfile } from '@/storage/settings';
+import { PAID_WALLET } from '@test/builders';
+import { installFakeClock } from '@test/clock';
 import { buildErrorReply } from '@test/fakes/relay';
+import { openDiary } from '@test/open-diary';
 import { WALLET_QUERY_KEY } from './query-client';
 
 const DIARY_TEXT = 'Four days in Lisbon.';
@@ -16,28 +18,18 @@ const ASK_REQUEST: AskRequest = {
 };
 const PORTAL_REPLY = { status: 200, data: '<html><body>Sign in to the Wi-Fi</body></html>' };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-async function openClient({ hasAiConsent = true } = {}) {
-  const phone = createFakePhone();
-  phone.relay.initialWallet = { credits: 10, trialDaysLeft: 0 };
-  const runtime = await openRuntime(phone);
-  await updatePreferences(runtime.store, { hasAiConsent });
-  return { phone, ...runtime };
-}
+beforeEach(installFakeClock);
 
 describe('replies', () => {
   test('rejects the HTML that a captive portal sends with status 200', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.intercept('GET /v1/wallet', () => PORTAL_REPLY);
 
     await expect(relay.getWallet()).rejects.toMatchObject({ code: 'invalid_reply' });
   });
 
   test('rejects a captive portal in place of a reply without a body', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.intercept('POST /v1/reports', () => PORTAL_REPLY);
 
     await expect(relay.sendReport({ kind: 'session', reason: 'unhelpful' })).rejects.toMatchObject({
@@ -46,7 +38,7 @@ describe('replies', () => {
   });
 
   test('registers once the captive portal has gone', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     const restoreRoute = phone.relay.intercept('POST /v1/install', () => PORTAL_REPLY);
     await expect(relay.getWallet()).rejects.toMatchObject({ code: 'invalid_reply' });
     restoreRoute();
@@ -55,7 +47,7 @@ describe('replies', () => {
   });
 
   test('rejects a reply that is cut short', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.intercept('POST /v1/ask', (_request, handleNormally) => ({
       status: 200,
       data: JSON.stringify(handleNormally().data).slice(0, -5),
@@ -67,14 +59,14 @@ describe('replies', () => {
   });
 
   test('reports the error page of a proxy as unreachable', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.intercept('GET /v1/wallet', () => ({ status: 502, data: 'Bad Gateway' }));
 
     await expect(relay.getWallet()).rejects.toMatchObject({ code: 'unreachable' });
   });
 
   test('keeps the request body out of the error of a dropped connection', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.intercept('POST /v1/ask', ({ body }) => {
       throw Object.assign(new Error(JSON.stringify(body)), { body });
     });
@@ -88,7 +80,7 @@ describe('replies', () => {
 
 describe('registration', () => {
   test('registers again when the relay no longer knows the token', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     await relay.getWallet();
     Object.assign(phone.relay.wallet, { token: 'replaced', credits: 7 });
 
@@ -96,7 +88,7 @@ describe('registration', () => {
   });
 
   test('registers again only once when the new token is rejected too', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     await relay.getWallet();
     phone.relay.failRoute('GET /v1/wallet', 'unauthorized');
 
@@ -106,7 +98,7 @@ describe('registration', () => {
   });
 
   test('registers once for concurrent first calls', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
 
     await Promise.all([relay.getWallet(), relay.getWallet(), relay.getWallet()]);
 
@@ -114,7 +106,7 @@ describe('registration', () => {
   });
 
   test('registers once for concurrent calls with a rejected token', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     await relay.getWallet();
     phone.relay.wallet.token = 'replaced';
 
@@ -124,7 +116,7 @@ describe('registration', () => {
   });
 
   test('registers no second wallet while the secure store throws', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     await relay.getWallet();
     phone.secureStorage.isFailing = true;
 
@@ -134,7 +126,7 @@ describe('registration', () => {
   });
 
   test('registers once the secure store has recovered', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.secureStorage.isFailing = true;
     await expect(relay.getWallet()).rejects.toThrow();
     phone.secureStorage.isFailing = false;
@@ -143,7 +135,7 @@ describe('registration', () => {
   });
 
   test('finds its wallet after an iOS reinstall, which keeps only the keychain', async () => {
-    const { phone, relay, store } = await openClient();
+    const { phone, relay, store } = await openDiary({ wallet: PAID_WALLET });
     await relay.getWallet();
     const { installId } = await readProfile(store);
     Object.assign(phone.relay.wallet, { token: 'replaced', credits: 42 });
@@ -158,7 +150,7 @@ describe('registration', () => {
 
 describe('paid calls', () => {
   test('sends no text without consent', async () => {
-    const { phone, relay } = await openClient({ hasAiConsent: false });
+    const { phone, relay } = await openDiary({ preferences: { hasAiConsent: false } });
 
     await expect(relay.requestAnswer(ASK_REQUEST, 'key')).rejects.toMatchObject({
       code: 'consent_required',
@@ -168,7 +160,7 @@ describe('paid calls', () => {
   });
 
   test('sends no audio without consent', async () => {
-    const { phone, relay } = await openClient({ hasAiConsent: false });
+    const { phone, relay } = await openDiary({ preferences: { hasAiConsent: false } });
     const upload = { audio: new Blob(['audio']), lang: 'en', durationSeconds: 20 } as const;
 
     await expect(relay.transcribeAudio(upload, 'key')).rejects.toMatchObject({
@@ -179,7 +171,7 @@ describe('paid calls', () => {
   });
 
   test('sends nothing offline', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.network.setOnline(false);
 
     await expect(relay.requestAnswer(ASK_REQUEST, 'key')).rejects.toMatchObject({
@@ -190,7 +182,7 @@ describe('paid calls', () => {
   });
 
   test('retries a 409 with the same idempotency key', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     const restoreRoute = phone.relay.intercept('POST /v1/ask', () => {
       restoreRoute();
       return buildErrorReply('call_in_progress');
@@ -205,7 +197,7 @@ describe('paid calls', () => {
   });
 
   test('stops retrying a 409 that persists', async () => {
-    const { phone, relay } = await openClient();
+    const { phone, relay } = await openDiary({ wallet: PAID_WALLET });
     phone.relay.failRoute('POST /v1/ask', 'call_in_progress');
 
     const error = relay.requestAnswer(ASK_REQUEST, 'key').catch((error) => error);
@@ -216,7 +208,7 @@ describe('paid calls', () => {
 });
 
 test('persists the wallet and no other query', async () => {
-  const { phone, relay, queryClient } = await openClient();
+  const { phone, relay, queryClient } = await openDiary({ wallet: PAID_WALLET });
   queryClient.setQueryData(['entries'], [DIARY_TEXT]);
   await queryClient.fetchQuery({ queryKey: WALLET_QUERY_KEY, queryFn: relay.getWallet });
   await jest.runAllTimersAsync();

@@ -2,15 +2,11 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import * as noteForm from '@/features/entries/NoteForm';
+import { TODAY } from '@test/clock';
 import { createFakePhone } from '@test/fake-phone';
-import {
-  advanceTime,
-  createOnboardedPhone,
-  launchApp,
-  launchOnboardedApp,
-  TODAY,
-} from '@test/launch-app';
-import { pressControl } from '@test/user-actions';
+import { advanceTime, launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { openPath, pressControl } from '@test/user-actions';
 
 const BACK_TO_DIARY = 'Back to the diary';
 
@@ -54,8 +50,7 @@ describe('the way back to the diary', () => {
     'leaves %s, the screen beneath it and the Settings tab',
     async (path) => {
       await launchOnboardedApp({}, '/settings');
-      act(() => router.push('/settings/ai'));
-      await advanceTime(100);
+      await openPath('/settings/ai');
       act(() => router.push(path));
 
       await pressControl(BACK_TO_DIARY);

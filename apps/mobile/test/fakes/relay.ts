@@ -5,6 +5,7 @@ import {
   CREDIT_COSTS,
   findPackByProductId,
   getReviewCost,
+  MS_PER_DAY,
   RELAY_ERROR_STATUSES,
   reportRequestSchema,
   reviewRequestSchema,
@@ -14,8 +15,6 @@ import {
 import type { AxiosAdapter } from 'axios';
 
 import { buildAskReply, buildCoachReply, buildReviewReply, TRANSCRIPT } from './relay-replies';
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 export interface RecordedRequest {
   /** For example `POST /v1/coach`. */
@@ -78,6 +77,14 @@ export class FakeRelay {
   /** Returns a function that restores the route. */
   failRoute(route: string, code: RelayErrorCode) {
     return this.intercept(route, () => buildErrorReply(code));
+  }
+
+  /** Handles requests but loses their replies. Returns a function that restores the route. */
+  dropReplies(route: string) {
+    return this.intercept(route, (_request, handleNormally) => {
+      handleNormally();
+      throw new Error('Connection reset');
+    });
   }
 
   /** Handles requests but withholds their replies. Returns a function that releases them. */

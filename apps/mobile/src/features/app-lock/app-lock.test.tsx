@@ -3,8 +3,10 @@ import { BackHandler, Keyboard } from 'react-native';
 
 import { presentToast } from '@/components';
 import type { FakePhone } from '@test/fake-phone';
-import { advanceTime, createOnboardedPhone, launchApp, launchOnboardedApp } from '@test/launch-app';
-import { pressControl, pressHardwareBack, setAppState } from '@test/user-actions';
+import { advanceTime, launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { pressHardwareBack, setAppState } from '@test/system-events';
+import { pressControl } from '@test/user-actions';
 
 const LOCK_ENABLED = { preferences: { isAppLockEnabled: true } };
 
@@ -12,7 +14,7 @@ const queryDiaryTab = () => screen.queryByRole('tab', { name: 'Diary' });
 
 async function answerPrompt(phone: FakePhone, isAuthenticated: boolean) {
   act(() => phone.authenticator.answerPrompt(isAuthenticated));
-  await advanceTime(50);
+  await advanceTime();
 }
 
 async function launchAndUnlock(initialUrl = '/') {

@@ -1,30 +1,26 @@
 import { shiftDayKey, type AskMessage } from '@sotto/shared';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import {
-  advanceTime,
-  createOnboardedPhone,
-  launchApp,
-  launchOnboardedApp,
-  TODAY,
-} from '@test/launch-app';
-import { enterText, pressControl, setOnline } from '@test/user-actions';
-import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
+import { buildEntry, buildSession, PAID_WALLET } from '@test/builders';
+import { TODAY } from '@test/clock';
+import { launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone, type PhoneContents } from '@test/open-diary';
+import { CRISIS_TITLE, OFFLINE_MESSAGE } from '@test/screen-text';
+import { setOnline } from '@test/system-events';
+import { chooseMenuItem, enterText, pressControl, pressTwice } from '@test/user-actions';
 
-const ROUTE = 'POST /v1/ask';
-const FIELD = 'Your question';
+const ASK_ROUTE = 'POST /v1/ask';
+const FIELD_LABEL = 'Your question';
 const LISBON = buildEntry(shiftDayKey(TODAY, -10), 'Took the tram across Lisbon.');
 const ANSWER = `You wrote: ${LISBON.text}`;
-const PAID_WALLET = { credits: 10, trialDaysLeft: 0 };
 const CRISIS_QUESTION = 'Why did I want to kill myself in Lisbon?';
-const CRISIS_TITLE = 'You don’t have to carry this alone';
 
-function openAsk(contents: Parameters<typeof launchOnboardedApp>[0] = {}) {
+function openAsk(contents: PhoneContents = {}) {
   return launchOnboardedApp({ entries: [LISBON], ...contents }, '/ask');
 }
 
 async function submitQuestion(text: string) {
-  await enterText(FIELD, text);
+  await enterText(FIELD_LABEL, text);
   await pressControl('Send');
 }
 
@@ -67,7 +63,7 @@ test('a citation opens its day', async () => {
 
 test('shows a wait until the answer arrives', async () => {
   const phone = await openAsk();
-  const releaseReplies = phone.relay.holdReplies(ROUTE);
+  const releaseReplies = phone.relay.holdReplies(ASK_ROUTE);
 
   await submitQuestion('Which tram?');
   expect(screen.getByRole('progressbar', { name: 'Looking through your days…' })).toBeOnTheScreen();
@@ -78,20 +74,27 @@ test('shows a wait until the answer arrives', async () => {
 
 test('a double tap on Send asks once', async () => {
   const phone = await openAsk();
-  await enterText(FIELD, 'Which tram?');
+  await enterText(FIELD_LABEL, 'Which tram?');
   const sendButton = screen.getByRole('button', { name: 'Send' });
 
-  fireEvent.press(sendButton);
-  fireEvent.press(sendButton);
-  await advanceTime(100);
+  await pressTwice(sendButton);
 
-  expect(phone.relay.listRequests(ROUTE)).toHaveLength(1);
+  expect(phone.relay.listRequests(ASK_ROUTE)).toHaveLength(1);
+});
+
+test('sends a question with emoji, right-to-left text and regex characters unchanged', async () => {
+  const question = 'Which tram 🚋 cafe\u0301 שלום (.*) $& [a-?';
+  const phone = await openAsk();
+
+  await submitQuestion(question);
+
+  expect(phone.relay.listRequests(ASK_ROUTE)).toMatchObject([{ body: { question } }]);
 });
 
 test('refuses a question over 500 characters', async () => {
   await openAsk();
 
-  await enterText(FIELD, 'a'.repeat(501));
+  await enterText(FIELD_LABEL, 'a'.repeat(501));
 
   expect(screen.getByText('1 character too many')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -141,7 +144,7 @@ describe('with no match', () => {
     await submitQuestion('Which xylophone?');
 
     expect(await screen.findByText(/I found nothing/)).toBeOnTheScreen();
-    expect(phone.relay.listRequests(ROUTE)).toEqual([]);
+    expect(phone.relay.listRequests(ASK_ROUTE)).toEqual([]);
   });
 
   test('looking across recent days replaces the message with an answer', async () => {
@@ -161,8 +164,8 @@ test('offline, shows the message and keeps the typed question', async () => {
 
   await submitQuestion('Which tram?');
 
-  expect(screen.getByText('You’re offline — try again when connected')).toBeOnTheScreen();
-  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Which tram?');
+  expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Which tram?');
 });
 
 test('keeps the typed question when it cannot be saved', async () => {
@@ -172,15 +175,12 @@ test('keeps the typed question when it cannot be saved', async () => {
   await submitQuestion('Which tram?');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(FIELD)).toHaveDisplayValue('Which tram?');
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Which tram?');
 });
 
 test('Retry after a lost reply answers without a second charge', async () => {
   const phone = await openAsk({ wallet: PAID_WALLET });
-  const restoreRoute = phone.relay.intercept(ROUTE, (_request, handleNormally) => {
-    handleNormally();
-    throw new Error('Connection reset');
-  });
+  const restoreRoute = phone.relay.dropReplies(ASK_ROUTE);
   await submitQuestion('Which tram?');
   restoreRoute();
 
@@ -193,7 +193,7 @@ test('Retry after a lost reply answers without a second charge', async () => {
 test('a question left unanswered by a kill offers Retry', async () => {
   const phone = await createOnboardedPhone({ entries: [LISBON] });
   const app = await launchApp(phone, '/ask');
-  const releaseReplies = phone.relay.holdReplies(ROUTE);
+  const releaseReplies = phone.relay.holdReplies(ASK_ROUTE);
   await submitQuestion('Which tram?');
   await app.relaunch();
   releaseReplies();
@@ -218,7 +218,7 @@ test('sends nothing without consent, and leads to the setting', async () => {
   await submitQuestion('Which tram?');
 
   expect(await screen.findByRole('button', { name: 'Open AI settings' })).toBeOnTheScreen();
-  expect(phone.relay.listRequests(ROUTE)).toEqual([]);
+  expect(phone.relay.listRequests(ASK_ROUTE)).toEqual([]);
 });
 
 describe('the crisis notice', () => {
@@ -226,7 +226,7 @@ describe('the crisis notice', () => {
     'shows for a flagged question after %s',
     async (code) => {
       const phone = await openAsk();
-      phone.relay.failRoute(ROUTE, code);
+      phone.relay.failRoute(ASK_ROUTE, code);
 
       await submitQuestion(CRISIS_QUESTION);
 
@@ -250,7 +250,7 @@ describe('the crisis notice', () => {
       isCrisis: true,
       creditsCharged: 0,
     };
-    phone.relay.intercept(ROUTE, () => ({ status: 200, data }));
+    phone.relay.intercept(ASK_ROUTE, () => ({ status: 200, data }));
 
     await submitQuestion('Which tram?');
 
@@ -273,8 +273,7 @@ test('an answer can be reported', async () => {
 test('clearing the thread deletes its messages', async () => {
   const phone = await openAsk({ askMessages: buildThread(2) });
 
-  await pressControl('More');
-  await pressControl('Clear conversation');
+  await chooseMenuItem('Clear conversation');
   await pressControl('Clear');
 
   expect(await screen.findByText('Your diary remembers')).toBeOnTheScreen();

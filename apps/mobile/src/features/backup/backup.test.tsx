@@ -1,14 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
-import { openRuntime } from '@/runtime';
 import { saveRecording } from '@/storage/recordings';
-import { BACKUP_FILE_NAME, createRestoredPhone, openDiary } from '@test/diary-fixtures';
+import { buildEntry } from '@test/builders';
+import { TODAY } from '@test/clock';
 import { createFakePhone, type FakePhone } from '@test/fake-phone';
 import { buildPickedFile } from '@test/fakes/files';
-import { createOnboardedPhone, launchApp, launchOnboardedApp, TODAY } from '@test/launch-app';
-import { pressControl, setAppState, setOnline } from '@test/user-actions';
-import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
-import { syncBackup } from './backup-sync';
+import { launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone, openDiary } from '@test/open-diary';
+import { BACKUP_FILE_NAME, createPhoneWithBackup } from '@test/restored-phone';
+import { listStoredEntries } from '@test/stored-records';
+import { setAppState, setOnline } from '@test/system-events';
+import { pressControl } from '@test/user-actions';
 
 const RIVER = buildEntry(TODAY, 'Walked by the river.');
 const WELCOME_BUTTON = { name: 'Agree and continue' };
@@ -29,8 +31,7 @@ async function deleteAllData() {
 async function createOfflinePhoneWithRecording() {
   const audioPath = 'voice-1.m4a';
   const entry = buildEntry(TODAY, '', { id: 'voice-1', status: 'pending', audioPath });
-  const phone = await createOnboardedPhone({ entries: [entry] });
-  const { store } = await openRuntime(phone);
+  const { phone, store } = await openDiary({ entries: [entry] });
   const { id, createdAt, lang } = entry;
   await saveRecording(store, {
     id,
@@ -43,14 +44,6 @@ async function createOfflinePhoneWithRecording() {
   phone.audioFiles.fileNames.add(audioPath);
   phone.network.setOnline(false);
   return phone;
-}
-
-async function createPhoneWithBackup() {
-  const oldDiary = await openDiary({ entries: [RIVER] });
-  await oldDiary.relay.getWallet();
-  oldDiary.phone.relay.wallet.credits = 40;
-  await syncBackup(oldDiary);
-  return createRestoredPhone(oldDiary.phone);
 }
 
 async function pickFile(phone: FakePhone, text: string) {
@@ -66,7 +59,7 @@ describe('Delete all data', () => {
     await deleteAllData();
 
     expect(await screen.findByRole('button', WELCOME_BUTTON)).toBeOnTheScreen();
-    expect(phone.keyValueStorage.listRecords('entry:')).toEqual([]);
+    expect(listStoredEntries(phone)).toEqual([]);
   });
 
   test('names the credits that will be lost', async () => {
@@ -155,7 +148,7 @@ describe('the backup file', () => {
   });
 
   test('brings the diary to a new phone with no question but consent', async () => {
-    await launchApp(await createPhoneWithBackup());
+    await launchApp(await createPhoneWithBackup({ entries: [RIVER] }));
 
     await pressControl('Yes, continue');
     await pressControl('Restore my diary');
@@ -166,7 +159,7 @@ describe('the backup file', () => {
   });
 
   test('brings the credits to a new phone', async () => {
-    const phone = await createPhoneWithBackup();
+    const phone = await createPhoneWithBackup({ entries: [RIVER] });
     await launchApp(phone);
 
     await pressControl('Yes, continue');
@@ -180,7 +173,7 @@ describe('the backup file', () => {
   });
 
   test('is deleted when the user confirms a fresh start', async () => {
-    const phone = await createPhoneWithBackup();
+    const phone = await createPhoneWithBackup({ entries: [RIVER] });
     await launchApp(phone);
     await pressControl('Yes, continue');
 

@@ -1,44 +1,31 @@
-import { openRuntime } from '@/runtime';
-import { createFakePhone } from '@test/fake-phone';
+import { openRuntime } from '@/runtime/open-runtime';
+import { installFakeClock } from '@test/clock';
 import { buildErrorReply } from '@test/fakes/relay';
-import { KillSwitch } from '@test/kill-switch';
+import { collectKilledPhones } from '@test/killed-phones';
+import { createOnboardedPhone, openDiary } from '@test/open-diary';
 import { buyPack, settleUnfinishedPurchases } from './purchases';
 
 const PURCHASE_ROUTE = 'POST /v1/purchases';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-async function openPhone() {
-  const phone = createFakePhone();
-  return { phone, runtime: await openRuntime(phone) };
-}
+beforeEach(installFakeClock);
 
 test('credits a payment exactly once when the app is killed after any step', async () => {
-  const paymentCounts = new Set<number>();
-  for (let effectCount = 1, isKilled = true; isKilled; effectCount += 1) {
-    const phone = createFakePhone();
-    const killSwitch = new KillSwitch();
-    const runtime = await openRuntime(killSwitch.guardServices(phone));
-    killSwitch.killAfterEffects(effectCount);
-    void buyPack(runtime, 'small');
-    await jest.runAllTimersAsync();
-    isKilled = killSwitch.isKilled;
+  const phones = await collectKilledPhones(createOnboardedPhone, (runtime) =>
+    buyPack(runtime, 'small'),
+  );
 
-    const relaunchedRuntime = await openRuntime(phone);
-    await settleUnfinishedPurchases(relaunchedRuntime);
+  for (const phone of phones) {
+    const runtime = await openRuntime(phone);
+    await settleUnfinishedPurchases(runtime);
 
-    const { credits } = await relaunchedRuntime.relay.getWallet();
-    expect(credits).toBe(50 * phone.billing.payments.length);
+    expect((await runtime.relay.getWallet()).credits).toBe(50 * phone.billing.payments.length);
     expect(phone.billing.unfinishedPurchases).toEqual([]);
-    paymentCounts.add(phone.billing.payments.length);
   }
-  expect([...paymentCounts]).toEqual([0, 1]);
+  expect(new Set(phones.map(({ billing }) => billing.payments.length))).toEqual(new Set([0, 1]));
 });
 
 test('takes no payment while the relay is unreachable', async () => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   phone.relay.failRoute('GET /v1/wallet', 'service_unavailable');
 
   await buyPack(runtime, 'small');
@@ -54,7 +41,7 @@ test.each([
   ['a rejection', buildErrorReply('receipt_invalid')],
   ['a captive portal', { status: 200, data: '<html></html>' }],
 ])('leaves a purchase unfinished after %s', async (_description, reply) => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   phone.relay.intercept(PURCHASE_ROUTE, () => reply);
 
   await buyPack(runtime, 'small');
@@ -63,11 +50,8 @@ test.each([
 });
 
 test('credits a purchase once when the reply to its receipt was lost', async () => {
-  const { phone, runtime } = await openPhone();
-  const restoreRoute = phone.relay.intercept(PURCHASE_ROUTE, (_request, handleNormally) => {
-    handleNormally();
-    throw new Error('Connection reset');
-  });
+  const { phone, ...runtime } = await openDiary();
+  const restoreRoute = phone.relay.dropReplies(PURCHASE_ROUTE);
   await buyPack(runtime, 'small');
   restoreRoute();
 
@@ -76,7 +60,7 @@ test('credits a purchase once when the reply to its receipt was lost', async () 
 });
 
 test('credits a rejected purchase once the relay accepts it', async () => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   const restoreRoute = phone.relay.failRoute(PURCHASE_ROUTE, 'receipt_invalid');
   await buyPack(runtime, 'small');
   restoreRoute();
@@ -87,7 +71,7 @@ test('credits a rejected purchase once the relay accepts it', async () => {
 });
 
 test('finishes a rejected purchase that the store has refunded, and reports nothing', async () => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   phone.billing.recordPayment('small').isRevoked = true;
   phone.relay.failRoute(PURCHASE_ROUTE, 'receipt_invalid');
 
@@ -96,7 +80,7 @@ test('finishes a rejected purchase that the store has refunded, and reports noth
 });
 
 test('credits the purchases that follow a rejected one', async () => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   phone.billing.recordPayment('small').receiptToken = 'unverifiable';
   phone.billing.recordPayment('medium');
 
@@ -106,7 +90,7 @@ test('credits the purchases that follow a rejected one', async () => {
 });
 
 test('reports a purchase as credited when the store fails to finish it', async () => {
-  const { phone, runtime } = await openPhone();
+  const { phone, ...runtime } = await openDiary();
   jest.spyOn(phone.billing, 'finishPurchase').mockRejectedValue(new Error('Disconnected'));
 
   expect(await buyPack(runtime, 'small')).toMatchObject({ outcome: 'credited' });

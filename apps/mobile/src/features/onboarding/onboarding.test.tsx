@@ -3,7 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createFakePhone, type FakePhone } from '@test/fake-phone';
 import { TRANSCRIPT } from '@test/fakes/relay-replies';
 import { advanceTime, launchApp, launchOnboardedApp } from '@test/launch-app';
-import { enterText, pressControl, recordEntry, setOnline, typeNote } from '@test/user-actions';
+import { setOnline } from '@test/system-events';
+import { enterText, pressControl, recordEntry, typeNote } from '@test/user-actions';
 
 async function launchFreshInstall({ isOnline = true } = {}) {
   const phone = createFakePhone();
@@ -54,7 +55,6 @@ test('uploads no recording for a user who continued without AI', async () => {
   await pressControl('Continue');
   await pressControl('Sleep better', 'checkbox');
   await pressControl('Continue');
-  await pressControl('Skip for now');
 
   await recordEntry(1);
 

@@ -1,9 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
+import { buildReview } from '@test/builders';
 import { createFakePhone } from '@test/fake-phone';
-import { createOnboardedPhone, launchApp } from '@test/launch-app';
-import { pressControl, setOnline } from '@test/user-actions';
-import { buildReview } from '../../../../../packages/shared/test/diary-builders';
+import { launchApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { setOnline } from '@test/system-events';
+import { chooseMenuItem, pressControl } from '@test/user-actions';
 
 /** Opens a review that is flagged, which shows the notice and can be reported. */
 async function openFlaggedReview(regionCode = 'US') {
@@ -88,8 +90,7 @@ describe('the help screen', () => {
 describe('a report', () => {
   async function selectReportReason() {
     const phone = await openFlaggedReview();
-    await pressControl('More');
-    await pressControl('Report');
+    await chooseMenuItem('Report');
     await pressControl('It could cause harm', 'radio');
     return phone;
   }

@@ -5,17 +5,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { createReminders } from '@/device/reminders';
 import { RecordStore } from '@/storage/record-store';
 import { readPreferences } from '@/storage/settings';
+import { buildEntry } from '@test/builders';
+import { TODAY } from '@test/clock';
 import { createFakePhone } from '@test/fake-phone';
 import { notificationCenter } from '@test/fakes/expo-notifications';
-import {
-  advanceTime,
-  createOnboardedPhone,
-  launchApp,
-  launchOnboardedApp,
-  TODAY,
-} from '@test/launch-app';
-import { enterText, pressControl, setAppState } from '@test/user-actions';
-import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
+import { advanceTime, launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { setAppState } from '@test/system-events';
+import { enterText, openPath, pressControl } from '@test/user-actions';
 
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakes/expo-notifications'));
 
@@ -177,8 +174,7 @@ describe('reminders', () => {
     async (paths: string[]) => {
       const phone = await launchWithReminder('/settings');
       for (const path of paths) {
-        act(() => router.push(path));
-        await advanceTime(100);
+        await openPath(path);
       }
 
       act(() => phone.reminders.tapReminder());

@@ -1,9 +1,11 @@
 import { listDayKeys } from '@sotto/shared';
 import { screen } from 'expo-router/testing-library';
 
-import { createOnboardedPhone, launchApp, launchOnboardedApp, TODAY } from '@test/launch-app';
+import { buildEntry, buildSession } from '@test/builders';
+import { TODAY } from '@test/clock';
+import { launchApp, launchOfflineApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
 import { pressControl } from '@test/user-actions';
-import { buildEntry, buildSession } from '../../../../../../packages/shared/test/diary-builders';
 
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -125,10 +127,8 @@ describe('list of days', () => {
 
   test('describes a day that has only a pending recording', async () => {
     const entry = buildEntry('2027-01-08', '', { source: 'voice', status: 'pending' });
-    const phone = await createOnboardedPhone({ entries: [entry] });
-    phone.network.setOnline(false);
 
-    await launchApp(phone, '/calendar');
+    await launchOfflineApp({ entries: [entry] }, '/calendar');
 
     expect(await screen.findByText('A recording that hasn’t become text yet.')).toBeOnTheScreen();
   });

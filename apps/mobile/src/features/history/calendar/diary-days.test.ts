@@ -1,9 +1,7 @@
 import { getMonthRange } from '@sotto/shared';
 
-import { openRuntime } from '@/runtime';
-import { saveEntry } from '@/storage/entries';
-import { createFakePhone } from '@test/fake-phone';
-import { buildEntry } from '../../../../../../packages/shared/test/diary-builders';
+import { buildEntry } from '@test/builders';
+import { openDiary } from '@test/open-diary';
 import { getDiaryMonth, listWeeks } from './diary-days';
 
 test.each([
@@ -27,8 +25,9 @@ test.each([
 });
 
 test('has a next month when an entry is dated after the current month', async () => {
-  const { store } = await openRuntime(createFakePhone());
-  await saveEntry(store, buildEntry('2027-02-01', 'Already February in Auckland.'));
+  const { store } = await openDiary({
+    entries: [buildEntry('2027-02-01', 'Already February in Auckland.')],
+  });
 
   expect(getDiaryMonth(store, '2027-01-01', '2027-01-31').hasNextMonth).toBe(true);
 });

@@ -1,18 +1,12 @@
 import { listDayKeys, type Entry, type Session } from '@sotto/shared';
 
-import { openRuntime } from '@/runtime';
-import { saveDiaryRecords } from '@/storage/diary-records';
-import { createFakePhone } from '@test/fake-phone';
-import { buildEntry, buildSession } from '../../../../../../packages/shared/test/diary-builders';
+import { buildEntry, buildSession } from '@test/builders';
+import { TODAY } from '@test/clock';
+import { openDiary } from '@test/open-diary';
 import { listAnniversaryKeys, readAnniversary } from './anniversary';
 
-const TODAY = '2027-01-11';
-
 async function findAnniversary(entries: Entry[], sessions: Session[] = []) {
-  const phone = createFakePhone();
-  const { store } = await openRuntime(phone);
-  await saveDiaryRecords(store, { entries, sessions, reviews: [], askMessages: [] });
-  phone.keyValueStorage.readKeys = [];
+  const { phone, store } = await openDiary({ entries, sessions });
   const anniversary = await readAnniversary(store, listAnniversaryKeys(store, TODAY));
   return { anniversary, readKeys: phone.keyValueStorage.readKeys };
 }

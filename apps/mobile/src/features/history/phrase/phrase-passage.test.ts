@@ -1,4 +1,4 @@
-import { buildEntry } from '../../../../../../packages/shared/test/diary-builders';
+import { buildEntry } from '@test/builders';
 import { findPhrasePassage } from './phrase-passage';
 
 /** Returns the passage with its match in brackets. */

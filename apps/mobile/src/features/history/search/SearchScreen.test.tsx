@@ -3,9 +3,12 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { COLORS } from '@/theme';
-import { createOnboardedPhone, launchApp, launchOnboardedApp, TODAY } from '@test/launch-app';
-import { enterText, pressControl, setOnline } from '@test/user-actions';
-import { buildEntry, buildSession } from '../../../../../../packages/shared/test/diary-builders';
+import { buildEntry, buildSession } from '@test/builders';
+import { TODAY } from '@test/clock';
+import { launchApp, launchOnboardedApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { setOnline } from '@test/system-events';
+import { enterText, pressControl } from '@test/user-actions';
 
 const FIELD_LABEL = 'Search your entries';
 const HIGHLIGHT_STYLE = { backgroundColor: COLORS.light.accentTint };

@@ -1,4 +1,4 @@
-import { buildEntry } from '../../../../../../packages/shared/test/diary-builders';
+import { buildEntry } from '@test/builders';
 import { prepareSearchDocuments } from './search-documents';
 
 const LONG_DIARY = Array.from({ length: 100 }, () =>

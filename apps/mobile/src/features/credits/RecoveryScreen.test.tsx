@@ -1,8 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { INSTALL_ID_KEY } from '@/api/credentials';
-import { createOnboardedPhone, launchApp } from '@test/launch-app';
-import { enterText, pressControl, setOnline } from '@test/user-actions';
+import { launchApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
+import { setOnline } from '@test/system-events';
+import { enterText, pressControl } from '@test/user-actions';
 
 const OWN_INSTALL_ID = '0f1e2d3c-4b5a-4978-8695-a4b3c2d1e0ff';
 const OTHER_INSTALL_ID = 'aabbccdd-1122-4334-9556-778899aabbcc';
@@ -99,10 +101,7 @@ test('explains that a transfer needs a connection', async () => {
 
 test('reports success on the retry of a transfer whose reply was lost', async () => {
   const phone = await openRecovery();
-  const restoreRoute = phone.relay.intercept(TRANSFER_ROUTE, (_request, handleNormally) => {
-    handleNormally();
-    throw new Error('Connection reset');
-  });
+  const restoreRoute = phone.relay.dropReplies(TRANSFER_ROUTE);
   await submitCode(OTHER_INSTALL_ID);
   expect(await screen.findByText(/^Sotto couldn’t confirm the move/)).toBeOnTheScreen();
   restoreRoute();
