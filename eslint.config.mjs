@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const PHONE_FILES = ['apps/mobile/**/*.{ts,tsx}', 'packages/shared/**/*.ts'];
 const APP = './apps/mobile/src';
 
-/** A feature imports only features on a lower level. */
+/** Lowest first. The imports of a feature are limited to the rows above its own. */
 const FEATURE_LEVELS = [
   ['profile', 'credits', 'safety', 'reminders', 'app-lock'],
   ['entries'],
@@ -67,6 +67,11 @@ const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
   '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
   ':not([object.callee.object.name="Object"])';
+
+const TEXT_PROP_PATTERNS = [
+  '.*([lL]abel|[tT]itle|[mM]essage)',
+  '(description|detail|overline|placeholder|accessibilityHint)',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', '{apps,dev}/mobile/{ios,android}/']),
@@ -148,6 +153,24 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    // The shell owns the splash screen, the fonts and the status bar.
+    ignores: [...TEST_FILES, 'apps/mobile/src/{device,shell}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(expo(?!-router)|@react-native-)',
+              message: 'Native modules belong in src/device, behind an interface in src/services.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/**/*.tsx'],
     ignores: TEST_FILES,
     plugins: { i18next },
@@ -156,16 +179,10 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'message',
-              'placeholder',
-              'aria-label',
-              'accessibilityHint',
-            ],
-          },
+          'should-validate-template': true,
+          // The arguments of these are keys and format names.
+          callees: { exclude: ['t', 'format\\w+'] },
+          'jsx-attributes': { include: TEXT_PROP_PATTERNS },
         },
       ],
     },
