@@ -35,7 +35,7 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold cache, the first launch also transforms the whole app.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   // Jest's default leaves one of two cores idle.
   maxWorkers: '100%',
 };
