@@ -1,4 +1,4 @@
-/** Returns, once each, the quotes that occur verbatim in at least one of `entries`. */
+/** Drops each quote that is blank, repeated, or not an exact substring of the text of an entry. */
 export function filterExactQuotes(
   quotes: readonly string[],
   entries: readonly { text: string }[],

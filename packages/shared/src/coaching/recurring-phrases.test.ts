@@ -63,7 +63,7 @@ test.each<[LanguageCode, string]>([
   expect(findPhraseTexts(text, [text, text, text], lang)).toEqual([]);
 });
 
-test('ignores two words that meet on only one earlier day', () => {
+test('ignores a two-word phrase that occurs on only one earlier day', () => {
   expect(findPhraseTexts('The kitchen table.', ['A kitchen table.'])).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ import { buildEntry, buildSession, PAID_WALLET } from '@test/builders';
 import { TODAY } from '@test/clock';
 import { launchApp, launchOnboardedApp } from '@test/launch-app';
 import { createOnboardedPhone, type PhoneContents } from '@test/open-diary';
-import { CRISIS_TITLE, OFFLINE_MESSAGE } from '@test/screen-text';
+import { CRISIS_TITLE, OFFLINE_ERROR_TEXT } from '@test/screen-text';
 import { setOnline } from '@test/system-events';
 import { chooseMenuItem, enterText, pressControl, pressTwice } from '@test/user-actions';
 
@@ -164,7 +164,7 @@ test('offline, shows the message and keeps the typed question', async () => {
 
   await submitQuestion('Which tram?');
 
-  expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(OFFLINE_ERROR_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Which tram?');
 });
 

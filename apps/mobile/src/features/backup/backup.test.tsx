@@ -52,7 +52,7 @@ async function pickFile(phone: FakePhone, text: string) {
 }
 
 describe('Delete all data', () => {
-  test('acceptance check 11: the app returns to onboarding with an empty diary', async () => {
+  test('acceptance check 11: leads to the welcome screen and leaves no entry', async () => {
     const phone = await launchOnboardedApp({ entries: [RIVER] }, '/settings');
     await pressControl('Delete all data');
 

@@ -4,7 +4,7 @@ import { QUOTE_FONT_FAMILY } from '@/theme';
 import { buildEntry, buildSession } from '@test/builders';
 import { TODAY } from '@test/clock';
 import { launchOnboardedApp } from '@test/launch-app';
-import { CRISIS_TITLE, OFFLINE_MESSAGE } from '@test/screen-text';
+import { CRISIS_TITLE, OFFLINE_ERROR_TEXT } from '@test/screen-text';
 import { setOnline } from '@test/system-events';
 import { chooseMenuItem, pressControl, pressTwice } from '@test/user-actions';
 
@@ -48,7 +48,7 @@ describe('Finish & Coach', () => {
 
     await pressControl('Finish & Coach');
 
-    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(OFFLINE_ERROR_TEXT)).toBeOnTheScreen();
     expect(phone.relay.listRequests(COACH_ROUTE)).toEqual([]);
   });
 

@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildEntry, buildReview, buildSession, PAID_WALLET } from '@test/builders';
 import { launchOnboardedApp } from '@test/launch-app';
 import type { PhoneContents } from '@test/open-diary';
-import { CRISIS_TITLE, OFFLINE_MESSAGE } from '@test/screen-text';
+import { CRISIS_TITLE, OFFLINE_ERROR_TEXT } from '@test/screen-text';
 import { setOnline } from '@test/system-events';
 import { chooseMenuItem, pressControl, pressTwice } from '@test/user-actions';
 
@@ -116,7 +116,7 @@ describe('generating', () => {
 
     await pressControl('Generate');
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_ERROR_TEXT)).toBeOnTheScreen();
     expect(phone.relay.listRequests(REVIEW_ROUTE)).toEqual([]);
   });
 
