@@ -221,6 +221,17 @@ test('sends nothing without consent, and leads to the setting', async () => {
   expect(phone.relay.listRequests(ASK_ROUTE)).toEqual([]);
 });
 
+test('no longer says that AI is off once it has been turned on', async () => {
+  await openAsk({ preferences: { hasAiConsent: false } });
+  await submitQuestion('Which tram?');
+  await pressControl('Open AI settings');
+
+  await pressControl(/^Share with/, 'switch');
+  await pressControl('Back');
+
+  expect(await screen.findByText(/^This hasn’t been answered yet/)).toBeOnTheScreen();
+});
+
 describe('the crisis notice', () => {
   test.each(['provider_failed', 'insufficient_credits'] as const)(
     'shows for a flagged question after %s',

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { announceMessage, presentToast } from '@/components';
-import { usePaidCallErrorHandler } from '@/features/credits';
+import { usePaidCallErrorHandler, useUnresolvedError } from '@/features/credits';
 import { useRuntime } from '@/runtime';
 import { answerQuestion, type AnswerInput } from './answer-question';
 import { isNoMatch } from './exchanges';
@@ -27,6 +27,7 @@ export function useAnswering(): Answering {
     mutationKey: MUTATION_KEY,
     mutationFn: (input: AnswerInput) => answerQuestion(runtime, input),
   });
+  const unresolvedError = useUnresolvedError(error);
 
   function requestAnswer(input: AnswerInput): void {
     // A second tap can come before the render that removes the button.
@@ -47,5 +48,11 @@ export function useAnswering(): Answering {
     });
   }
 
-  return { questionId: variables?.question.id, isPending, error, requestAnswer, reset };
+  return {
+    questionId: variables?.question.id,
+    isPending,
+    error: unresolvedError,
+    requestAnswer,
+    reset,
+  };
 }

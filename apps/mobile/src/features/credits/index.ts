@@ -6,4 +6,5 @@ export { RecoveryScreen } from './RecoveryScreen';
 export { TrialNotice } from './TrialNotice';
 export { useBalance, useCostLabel, useHasTrialEnded } from './use-balance';
 export { usePaidCall, type PaidCall } from './use-paid-call';
+export { useUnresolvedError } from './use-unresolved-error';
 export { cacheWallet } from './wallet';

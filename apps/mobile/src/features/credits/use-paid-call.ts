@@ -2,6 +2,7 @@ import { useMutation, useMutationState, type MutationKey } from '@tanstack/react
 
 import { useRuntime } from '@/runtime';
 import { usePaidCallErrorHandler, type PaidOperation } from './paid-call-prompts';
+import { useUnresolvedError } from './use-unresolved-error';
 
 interface PaidCallOptions<Result> {
   operation: PaidOperation;
@@ -15,7 +16,7 @@ interface PaidCallOptions<Result> {
 
 export interface PaidCall {
   isPending: boolean;
-  /** Why the last attempt failed, or null. */
+  /** Why the last attempt failed, while that cause remains. Otherwise null. */
   error: Error | null;
   /** Does nothing and returns false while an attempt is in progress, as after a double tap. */
   start: (onSuccess?: () => void) => boolean;
@@ -26,6 +27,7 @@ export function usePaidCall<Result>(options: PaidCallOptions<Result>): PaidCall 
   const { queryClient, store } = useRuntime();
   const handlePaidCallError = usePaidCallErrorHandler(options.operation);
   const lastAttempt = useMutationState({ filters: { mutationKey } }).at(-1);
+  const unresolvedError = useUnresolvedError(lastAttempt?.error ?? null);
 
   const { mutate } = useMutation({
     mutationKey,
@@ -41,7 +43,7 @@ export function usePaidCall<Result>(options: PaidCallOptions<Result>): PaidCall 
 
   return {
     isPending: lastAttempt?.status === 'pending',
-    error: lastAttempt?.error ?? null,
+    error: unresolvedError,
     start(onSuccess) {
       if (queryClient.isMutating({ mutationKey }) > 0) return false;
       mutate(undefined, { onSuccess });

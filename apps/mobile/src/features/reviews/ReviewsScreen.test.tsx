@@ -139,6 +139,28 @@ describe('generating', () => {
     expect(await screen.findByText('3 more credits needed')).toBeOnTheScreen();
   });
 
+  test('no longer reports too few credits after a purchase', async () => {
+    await openList({ wallet: { credits: 2, trialDaysLeft: 0 } });
+    await pressControl('Generate · 5 credits');
+    await pressControl('Buy credits');
+
+    await pressControl(/^Buy 150 credits/);
+
+    expect(await screen.findByText('This review hasn’t been written')).toBeOnTheScreen();
+    expect(screen.queryByText(/enough credits/)).toBeNull();
+  });
+
+  test('no longer reports being offline after a reconnect', async () => {
+    const phone = await openList();
+    await setOnline(phone, false);
+    await pressControl('Generate');
+    await screen.findByText(OFFLINE_ERROR_TEXT);
+
+    await setOnline(phone, true);
+
+    expect(screen.queryByText(OFFLINE_ERROR_TEXT)).toBeNull();
+  });
+
   test('shows the crisis notice for a flagged entry although the call fails', async () => {
     const phone = await openList({
       entries: [...ENTRIES, buildEntry('2027-01-09', 'I want to kill myself.')],
