@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Logo, ScrollScreen, Text, TextLink } from '@/components';
 import { BackupRestoreOffer } from '@/features/backup';
 import { useProfile, useRecordMutation } from '@/runtime';
+import { countDiaryRecords } from '@/storage/diary-records';
 import { updatePreferences, updateProfile } from '@/storage/settings';
 import { SPACING } from '@/theme';
 import { LanguageChip } from './LanguageChip';
@@ -19,7 +20,9 @@ export function WelcomeScreen(): ReactElement {
   const consentMutation = useRecordMutation(async (store, hasAiConsent: boolean) => {
     await updatePreferences(store, { hasAiConsent });
     // A restored diary brings its focus along, so only consent has to be asked again.
-    if (goals.length > 0) await updateProfile(store, { onboarded: true });
+    // Goals without entries were chosen here, by a user who has since come back to this screen.
+    const isRestored = goals.length > 0 && countDiaryRecords(store).entries > 0;
+    if (isRestored) await updateProfile(store, { onboarded: true });
     else router.navigate('/onboarding/skill');
   });
 

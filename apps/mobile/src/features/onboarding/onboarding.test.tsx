@@ -62,6 +62,16 @@ test('uploads no recording for a user who continued without AI', async () => {
   expect(phone.relay.listRequests('POST /v1/transcribe')).toEqual([]);
 });
 
+test('keeps the steps and the chosen skill after a return to the welcome screen', async () => {
+  await launchFreshInstall();
+  await openIntro();
+  for (let stepCount = 0; stepCount < 3; stepCount++) await pressControl('Back');
+
+  await pressControl('Agree and continue');
+
+  expect(await screen.findByRole('radio', { name: 'Boundaries' })).toBeChecked();
+});
+
 test('saves a goal that was typed but not added', async () => {
   const phone = await launchFreshInstall();
   await openGoals();
