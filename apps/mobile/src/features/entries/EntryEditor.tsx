@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, type Entry } from '@sotto/shared';
+import { detectCrisisLanguage, MAX_NOTE_LENGTH, type Entry } from '@sotto/shared';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import {
   Screen,
   TextField,
 } from '@/components';
+import { CrisisNotice } from '@/features/safety';
 import { useRecordMutation, useRuntime } from '@/runtime';
 import { SPACING } from '@/theme';
 import { AudioPlayback } from './AudioPlayback';
@@ -43,6 +44,9 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
     announceMessage(t('entries.saved'));
   });
 
+  // From search, the way back does not pass the day's own notice.
+  const hasCrisisNotice = saveMutation.isSuccess && !isFocused && detectCrisisLanguage(entry.text);
+
   const footer = (
     <>
       <CharacterCounter length={text.length} maxLength={maxLength} />
@@ -66,6 +70,7 @@ export function EntryEditor({ entry, header }: EntryEditorProps): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <View style={[LIST_CONTENT_STYLE, styles.page]}>
+        {hasCrisisNotice && <CrisisNotice />}
         <EntryCaption entry={entry} detail={entry.editedAt && t('entries.edited')} />
         {entry.audioPath && (
           <AudioPlayback fileName={entry.audioPath} durationSeconds={entry.durationSeconds} />

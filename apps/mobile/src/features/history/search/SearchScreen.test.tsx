@@ -7,6 +7,7 @@ import { buildEntry, buildSession } from '@test/builders';
 import { TODAY } from '@test/clock';
 import { launchApp, launchOnboardedApp } from '@test/launch-app';
 import { createOnboardedPhone } from '@test/open-diary';
+import { CRISIS_TITLE } from '@test/screen-text';
 import { setOnline } from '@test/system-events';
 import { enterText, pressControl } from '@test/user-actions';
 
@@ -78,6 +79,16 @@ describe('search', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Across the river.')).toBeOnTheScreen();
+  });
+
+  test('shows the crisis notice once an edit adds crisis language', async () => {
+    await searchDiary([buildEntry('2027-01-08', 'By the river.')], 'river');
+    await pressControl(/By the river/);
+    await enterText('Entry text', 'I want to kill myself.');
+
+    await pressControl('Save changes');
+
+    expect(await screen.findByText(CRISIS_TITLE)).toBeOnTheScreen();
   });
 
   test('keeps the results mounted while an entry is edited', async () => {
