@@ -34,6 +34,8 @@ import {
 import { SHEET_HOST_NAME, useOpenSheetCount } from './SheetLayer';
 
 const BACKDROP_OPACITY = 0.45;
+// The longest pause within a double tap. The exit animation is shorter.
+const DOUBLE_TAP_MS = 300;
 
 /** Null outside a sheet. */
 export const SheetPhaseContext = createContext<'opening' | 'open' | null>(null);
@@ -66,7 +68,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
     if (isOpen || !presentation.isMounted) return;
     const timeout = setTimeout(
       () => setPresentation((current) => ({ ...current, isMounted: false })),
-      MOTION.entranceMs,
+      DOUBLE_TAP_MS,
     );
     return () => clearTimeout(timeout);
   }, [isOpen, presentation.isMounted]);
@@ -94,6 +96,12 @@ function SheetSurface(props: SheetProps): ReactElement {
     opacity: Math.min(1, animatedIndex.get() + 1) * BACKDROP_OPACITY,
   }));
 
+  const [hasJustOpened, setHasJustOpened] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   const handleBack = useEffectEvent(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -115,11 +123,7 @@ function SheetSurface(props: SheetProps): ReactElement {
   }
 
   return (
-    <View
-      aria-hidden={!isOpen}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
-    >
+    <View aria-hidden={!isOpen} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       {!isLocked && (
         <Pressable
@@ -159,6 +163,10 @@ function SheetSurface(props: SheetProps): ReactElement {
           </BottomSheetScrollView>
         </BottomSheet>
       </ColorSchemeOverride>
+      {/* A second tap would hit the backdrop, a button sliding past, or the screen beneath. */}
+      {(hasJustOpened || !isOpen) && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
@@ -168,7 +176,6 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: 'black' },
   sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, borderTopWidth: 1 },
   content: { paddingHorizontal: SPACING.gutter, gap: SPACING.md },

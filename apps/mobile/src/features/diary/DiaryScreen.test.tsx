@@ -209,3 +209,28 @@ describe('the day', () => {
     expect(entryKeys.size).toBe(2);
   });
 });
+
+describe('a sheet', () => {
+  const queryTouchBlocker = () =>
+    screen.queryByTestId('touch-blocker', { includeHiddenElements: true });
+
+  test('blocks touches only for the first moment after it opens', async () => {
+    await launchOnboardedApp();
+
+    await pressControl('Type');
+    expect(queryTouchBlocker()).not.toBeNull();
+    await advanceTime(300);
+
+    expect(queryTouchBlocker()).toBeNull();
+  });
+
+  test('blocks touches to the screen beneath while it closes', async () => {
+    await launchOnboardedApp();
+    await pressControl('Type');
+    await advanceTime(300);
+
+    await pressControl('Close');
+
+    expect(queryTouchBlocker()).not.toBeNull();
+  });
+});
