@@ -43,7 +43,7 @@ export function AnswerCard({ answer, currentDayKey, onReport }: AnswerCardProps)
               tone="accent"
               label={formatChipDay(dayKey)}
               spokenLabel={t('ask.openDay', { date: formatDay(dayKey, 'dayMonth', currentDayKey) })}
-              onPress={() => router.push(`/day/${dayKey}`)}
+              onPress={() => router.navigate(`/day/${dayKey}`)}
             />
           ))}
         </ChipGroup>

@@ -47,13 +47,13 @@ export function DataScreen(): ReactElement {
           icon={FolderOpen}
           label={t('backup.restore.title')}
           description={t('backup.restore.rowDescription')}
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
         <ActionRow
           icon={Trash}
           label={t('backup.wipe.title')}
           isDestructive
-          onPress={() => router.push('/settings/delete')}
+          onPress={() => router.navigate('/settings/delete')}
         />
       </RowGroup>
     </ScrollScreen>

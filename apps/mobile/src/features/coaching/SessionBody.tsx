@@ -43,7 +43,7 @@ export function SessionBody({ session }: { session: Session }): ReactElement {
                 label={t('coaching.phrase', { phrase: text, count: dayKeys.length })}
                 icon={Repeat}
                 tone="accent"
-                onPress={() => router.push(`/phrase/${session.dayKey}?index=${index}`)}
+                onPress={() => router.navigate(`/phrase/${session.dayKey}?index=${index}`)}
               />
             ))}
           </ChipGroup>

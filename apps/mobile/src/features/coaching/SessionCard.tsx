@@ -18,7 +18,7 @@ export function SessionCard({ dayKey }: { dayKey: DayKey }): ReactElement | null
   const session = useSession(dayKey).data;
   const entries = useDayEntries(dayKey).data?.entries ?? [];
   const { isPending, error } = useSessionGeneration(dayKey);
-  const openSession = (): void => router.push(`/session/${dayKey}`);
+  const openSession = (): void => router.navigate(`/session/${dayKey}`);
   const calloutProps = { tone: 'accent', icon: Sunset, title: t('coaching.title') } as const;
 
   if (isPending) {

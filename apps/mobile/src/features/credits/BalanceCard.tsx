@@ -59,7 +59,7 @@ export function BalanceCard(): ReactElement {
           </Text>
         </View>
         <View style={styles.action}>
-          <Button label={t('credits.buy')} isCompact onPress={() => router.push('/credits')} />
+          <Button label={t('credits.buy')} isCompact onPress={() => router.navigate('/credits')} />
         </View>
       </View>
       {trialDaysLeft > 0 && <TrialMeter trialDaysLeft={trialDaysLeft} />}

@@ -93,7 +93,7 @@ export function BuyCreditsScreen(): ReactElement {
       {onboarded && (
         <TextLink
           label={t('credits.packs.recoveryLink')}
-          onPress={() => router.push('/settings/recovery')}
+          onPress={() => router.navigate('/settings/recovery')}
         />
       )}
     </ScrollScreen>

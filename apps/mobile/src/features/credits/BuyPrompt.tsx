@@ -20,7 +20,7 @@ export function BuyPrompt(props: BuyPromptState & { onClose: () => void }): Reac
 
   function openRoute(path: string): void {
     onClose();
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

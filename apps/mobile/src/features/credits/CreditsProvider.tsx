@@ -37,7 +37,7 @@ export function CreditsProvider({ children }: { children: ReactNode }): ReactEle
         message={t('credits.consent.message')}
         confirmLabel={t('credits.consent.action')}
         cancelLabel={t('common.notNow')}
-        onConfirm={() => router.push('/settings/ai')}
+        onConfirm={() => router.navigate('/settings/ai')}
       />
     </PaidCallPromptsContext>
   );

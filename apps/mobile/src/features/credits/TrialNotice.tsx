@@ -18,7 +18,7 @@ export function TrialNotice(): ReactElement | null {
     <Banner
       icon={Hourglass}
       message={t('credits.trialNotice', { count: trialDaysLeft })}
-      onPress={() => router.push('/credits')}
+      onPress={() => router.navigate('/credits')}
     />
   );
 }

@@ -55,7 +55,7 @@ export function PeriodChart({ period, days }: PeriodChartProps): ReactElement {
               date: formatDay(dayKey, 'weekdayDayMonth'),
               count: entryCount,
             })}
-            onPress={() => router.push(`/day/${dayKey}`)}
+            onPress={() => router.navigate(`/day/${dayKey}`)}
             style={styles.cell}
           >
             <DayBar level={level} {...BAR_SIZES[period.kind]} />

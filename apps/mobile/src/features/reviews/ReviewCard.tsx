@@ -20,7 +20,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
     <Card
       action={{
         label: t(`reviews.${kind}.open`, { period: title }),
-        onPress: () => router.push(getReviewPath(period)),
+        onPress: () => router.navigate(getReviewPath(period)),
       }}
     >
       <View style={styles.topRow}>

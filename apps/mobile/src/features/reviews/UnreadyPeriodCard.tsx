@@ -27,7 +27,7 @@ export function UnreadyPeriodCard({ period, activity }: PeriodSummaryProps): Rea
           label={t('reviews.finishDay', { date: formatDay(nextDay.dayKey, 'dayMonth') })}
           variant="secondary"
           isCompact
-          onPress={() => router.push(`/day/${nextDay.dayKey}`)}
+          onPress={() => router.navigate(`/day/${nextDay.dayKey}`)}
         />
       )}
     </Card>

@@ -42,7 +42,7 @@ export function CrisisNotice(): ReactElement {
       <Button
         label={t(line ? 'safety.notice.otherHelp' : 'safety.notice.chooseCountry')}
         variant="secondary"
-        onPress={() => router.push('/help')}
+        onPress={() => router.navigate('/help')}
       />
     </Card>
   );

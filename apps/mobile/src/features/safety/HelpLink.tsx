@@ -6,5 +6,5 @@ import { TextLink } from '@/components';
 
 export function HelpLink(): ReactElement {
   const { t } = useTranslation();
-  return <TextLink label={t('safety.helpLink')} onPress={() => router.push('/help')} />;
+  return <TextLink label={t('safety.helpLink')} onPress={() => router.navigate('/help')} />;
 }

@@ -5,7 +5,7 @@ import { buildEntry, buildSession } from '@test/builders';
 import { TODAY } from '@test/clock';
 import { launchApp, launchOfflineApp, launchOnboardedApp } from '@test/launch-app';
 import { createOnboardedPhone } from '@test/open-diary';
-import { pressControl } from '@test/user-actions';
+import { pressControl, pressTwice } from '@test/user-actions';
 
 function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
@@ -42,6 +42,15 @@ describe('month grid', () => {
     await pressControl('Friday 8 January, 1 entry');
 
     expect(screen).toHavePathname('/day/2027-01-08');
+  });
+
+  test('opens a day once for a double tap', async () => {
+    await launchOnboardedApp({ entries: [buildEntry('2027-01-08', 'Rain.')] }, '/calendar');
+
+    await pressTwice(await findButton('Friday 8 January, 1 entry'));
+    await pressControl('Back');
+
+    expect(screen).toHavePathname('/calendar');
   });
 
   test('disables future days and the next month', async () => {

@@ -39,7 +39,7 @@ export function DayCell({ dayKey, currentDayKey, day }: DayCellProps): ReactElem
       label={labelParts.join(', ')}
       disabled={isDisabled}
       hitSlop={CELL_MARGIN}
-      onPress={() => router.push(`/day/${dayKey}`)}
+      onPress={() => router.navigate(`/day/${dayKey}`)}
       style={[
         styles.cell,
         day?.isCoached && { backgroundColor: colors.accentTint },

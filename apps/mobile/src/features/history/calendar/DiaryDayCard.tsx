@@ -37,7 +37,7 @@ export function DiaryDayCard({ day }: { day: DiaryDay }): ReactElement {
 
   return (
     <Card
-      action={{ label: labelParts.join(', '), onPress: () => router.push(`/day/${dayKey}`) }}
+      action={{ label: labelParts.join(', '), onPress: () => router.navigate(`/day/${dayKey}`) }}
       style={styles.card}
     >
       <View style={styles.date}>

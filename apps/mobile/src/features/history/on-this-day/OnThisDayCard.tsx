@@ -46,7 +46,7 @@ export function OnThisDayCard({ currentDayKey }: { currentDayKey: DayKey }): Rea
       icon={CalendarHeart}
       title={title}
       tone="notice"
-      action={{ label: `${title}, ${excerpt}`, onPress: () => router.push(`/day/${dayKey}`) }}
+      action={{ label: `${title}, ${excerpt}`, onPress: () => router.navigate(`/day/${dayKey}`) }}
     >
       <Text variant="bodySerif" numberOfLines={2}>
         {excerpt}

@@ -34,7 +34,7 @@ export function PhraseDayCard({ dayKey, currentDayKey, phrase }: PhraseDayCardPr
     <Callout
       icon={Calendar}
       title={date}
-      action={{ label, onPress: () => router.push(`/day/${dayKey}`) }}
+      action={{ label, onPress: () => router.navigate(`/day/${dayKey}`) }}
     >
       {isPending && <Skeleton />}
       {passage && <HighlightedText segments={passage} />}

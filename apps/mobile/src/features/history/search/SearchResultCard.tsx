@@ -28,7 +28,7 @@ export const SearchResultCard = memo(function SearchResultCard({
     <Card
       action={{
         label: [date, time, joinSegments(snippet)].join(', '),
-        onPress: () => router.push(`/entry/${entry.dayKey}/${entry.id}`),
+        onPress: () => router.navigate(`/entry/${entry.dayKey}/${entry.id}`),
       }}
     >
       <EntryCaption entry={entry} detail={date} />
