@@ -18,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow, GroupTitle, PageTitle, RowGroup, ScrollScreen, Text } from '@/components';
 import { BalanceCard } from '@/features/credits';
 import { SKILL_ICONS } from '@/features/profile';
+import { useIntro } from '@/features/recording';
 import { useReminderSummary } from '@/features/reminders';
 import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences, useProfile } from '@/runtime';
@@ -31,7 +32,8 @@ function LinkRow({ href, ...rowProps }: LinkRowProps): ReactElement {
 
 function FocusRows(): ReactElement {
   const { t } = useTranslation();
-  const { skill, goals, introText } = useProfile();
+  const { skill, goals } = useProfile();
+  const { hasIntro } = useIntro();
   return (
     <RowGroup>
       <LinkRow
@@ -50,7 +52,7 @@ function FocusRows(): ReactElement {
         href="/settings/intro"
         icon={AudioLines}
         label={t('settings.rows.intro')}
-        value={t(introText ? 'settings.introRecorded' : 'settings.introMissing')}
+        value={t(hasIntro ? 'settings.introRecorded' : 'settings.introMissing')}
       />
     </RowGroup>
   );
