@@ -6,9 +6,6 @@ import type { FakePhone } from './fake-phone';
 import { KillSwitch } from './kill-switch';
 import { createOnboardedPhone, type PhoneContents } from './open-diary';
 
-export { TODAY } from './clock';
-export { createOnboardedPhone };
-
 beforeEach(installFakeClock);
 
 /** Renders the real routes on `phone`, and waits for the first screen. */

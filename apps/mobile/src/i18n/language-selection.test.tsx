@@ -1,8 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildEntry } from '@test/builders';
+import { TODAY } from '@test/clock';
 import { createFakePhone } from '@test/fake-phone';
-import { advanceTime, createOnboardedPhone, launchApp, TODAY } from '@test/launch-app';
+import { advanceTime, launchApp } from '@test/launch-app';
+import { createOnboardedPhone } from '@test/open-diary';
 import { pressControl } from '@test/user-actions';
 
 async function launchFreshInstall(languageTags: string[]) {

@@ -1,17 +1,15 @@
 import { parseExport } from '@sotto/shared';
 
-import { openRuntime } from '@/runtime';
+import { openRuntime } from '@/runtime/open-runtime';
 import { readBackupFile } from '@/storage/backup-file';
 import { getEntryKey, saveEntry } from '@/storage/entries';
 import { updatePreferences } from '@/storage/settings';
-import {
-  BACKUP_FILE_NAME,
-  collectKilledPhones,
-  createRestoredPhone,
-  openDiary,
-} from '@test/diary-fixtures';
+import { buildEntry } from '@test/builders';
 import type { FakePhone } from '@test/fake-phone';
-import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
+import { collectKilledPhones } from '@test/killed-phones';
+import { openDiary } from '@test/open-diary';
+import { BACKUP_FILE_NAME, createRestoredPhone } from '@test/restored-phone';
+import { listStoredEntries } from '@test/stored-records';
 import { discardBackup, recoverBackup, syncBackup } from './backup-sync';
 import { restoreFromBackup } from './restore-diary';
 
@@ -38,7 +36,7 @@ async function openBackedUpDiary(entries = [RIVER]) {
 
 async function openDiaryBesideOldBackup() {
   const oldDiary = await openBackedUpDiary();
-  const diary = await openDiary({ entries: [LUNCH] }, {}, createRestoredPhone(oldDiary.phone));
+  const diary = await openDiary({ entries: [LUNCH] }, createRestoredPhone(oldDiary.phone));
   return { diary, oldDiary };
 }
 
@@ -78,7 +76,7 @@ test('backs up a saved entry after a kill at any step of the save', async () => 
 
   for (const phone of phones) {
     await syncBackup(await openRuntime(phone));
-    expect(await readBackupEntries(phone)).toEqual(phone.keyValueStorage.listRecords('entry:'));
+    expect(await readBackupEntries(phone)).toEqual(listStoredEntries(phone));
   }
 });
 

@@ -10,12 +10,13 @@ import {
 } from '@sotto/shared';
 import fc from 'fast-check';
 
-import { openRuntime } from '@/runtime';
+import { openRuntime } from '@/runtime/open-runtime';
 import { getEntryKey } from '@/storage/entries';
 import { readProfile } from '@/storage/settings';
-import { buildDiary, openDiary, readStoredDiary } from '@test/diary-fixtures';
+import { buildDiary, buildEntry } from '@test/builders';
 import { buildPickedFile } from '@test/fakes/files';
-import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
+import { openDiary } from '@test/open-diary';
+import { readStoredDiary } from '@test/stored-records';
 import { exportDiary } from './export-diary';
 import { restoreFromFile } from './restore-diary';
 import { beginWipe, finishPendingWipe } from './wipe';
@@ -104,7 +105,7 @@ function groupAsSets(records: DiaryRecords) {
 
 test('export, delete all, restore returns the same diary', async () => {
   const property = fc.asyncProperty(diaryRecords, focus, async (records, profile) => {
-    const diary = await openDiary(records, profile);
+    const diary = await openDiary({ ...records, profile });
     const { phone } = diary;
 
     await exportDiary(diary);

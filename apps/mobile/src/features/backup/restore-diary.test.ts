@@ -1,20 +1,17 @@
 import type { DiaryRecords, Profile } from '@sotto/shared';
 
-import { openRuntime } from '@/runtime';
+import { openRuntime } from '@/runtime/open-runtime';
 import { readCreditTransfers } from '@/storage/credit-transfers';
 import { getEntryKey } from '@/storage/entries';
 import { saveSession } from '@/storage/sessions';
 import { readPreferences, readProfile, updatePreferences } from '@/storage/settings';
-import {
-  buildEntries,
-  collectKilledPhones,
-  createRestoredPhone,
-  openDiary,
-  readStoredDiary,
-} from '@test/diary-fixtures';
+import { buildEntries, buildEntry, buildSession } from '@test/builders';
 import { createFakePhone } from '@test/fake-phone';
 import { buildPickedFile } from '@test/fakes/files';
-import { buildEntry, buildSession } from '../../../../../packages/shared/test/diary-builders';
+import { collectKilledPhones } from '@test/killed-phones';
+import { openDiary } from '@test/open-diary';
+import { createPhoneWithBackup } from '@test/restored-phone';
+import { readStoredDiary } from '@test/stored-records';
 import { hasUnrestoredBackup, syncBackup } from './backup-sync';
 import { sendCreditTransfers } from './credit-transfers';
 import { exportDiary } from './export-diary';
@@ -27,20 +24,12 @@ const FOCUS: Partial<Profile> = { lang: 'de', skill: 'courage', goals: ['Speak u
 const MANY_ENTRIES = buildEntries(1100);
 
 async function createExportFile(records: Partial<DiaryRecords>) {
-  const diary = await openDiary(records, FOCUS);
+  const diary = await openDiary({ ...records, profile: FOCUS });
   await updatePreferences(diary.store, {
     reminder: { enabled: true, time: '07:30', weekdays: [1] },
   });
   await exportDiary(diary);
   return buildPickedFile(diary.phone.fileExchange.sharedFiles[0]?.json ?? '');
-}
-
-async function createPhoneWithBackup(entries = [RIVER]) {
-  const oldDiary = await openDiary({ entries }, FOCUS);
-  await oldDiary.relay.getWallet();
-  oldDiary.phone.relay.wallet.credits = 40;
-  await syncBackup(oldDiary);
-  return createRestoredPhone(oldDiary.phone);
 }
 
 test('changes nothing when a file is restored twice', async () => {
@@ -155,7 +144,7 @@ describe('before onboarding', () => {
 
 test('brings back diary, focus and credits once after a kill at any step', async () => {
   const phones = await collectKilledPhones(
-    () => createPhoneWithBackup(MANY_ENTRIES),
+    () => createPhoneWithBackup({ entries: MANY_ENTRIES, profile: FOCUS }),
     async (runtime) => {
       await restoreFromBackup(runtime);
       await sendCreditTransfers(runtime);
@@ -175,7 +164,7 @@ test('brings back diary, focus and credits once after a kill at any step', async
 });
 
 test('moves the credits at a later launch when the first transfer fails', async () => {
-  const phone = await createPhoneWithBackup();
+  const phone = await createPhoneWithBackup({ entries: [RIVER] });
   const firstRuntime = await openRuntime(phone);
   await restoreFromBackup(firstRuntime);
   const restoreRoute = phone.relay.failRoute('POST /v1/wallet/transfer', 'internal_error');
@@ -188,7 +177,7 @@ test('moves the credits at a later launch when the first transfer fails', async 
 });
 
 test('gives up a transfer from a wallet that no longer exists', async () => {
-  const phone = await createPhoneWithBackup();
+  const phone = await createPhoneWithBackup({ entries: [RIVER] });
   phone.relay.walletsByInstallId.clear();
   const runtime = await openRuntime(phone);
   await restoreFromBackup(runtime);

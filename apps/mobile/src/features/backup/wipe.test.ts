@@ -1,15 +1,17 @@
 import { sendWalletDeletions } from '@/api/wallet-deletion';
-import { openRuntime } from '@/runtime';
+import { openRuntime } from '@/runtime/open-runtime';
 import { saveEntry } from '@/storage/entries';
 import type { RecordStore } from '@/storage/record-store';
-import { buildEntries, collectKilledPhones, openDiary } from '@test/diary-fixtures';
+import { buildEntries, buildEntry } from '@test/builders';
 import type { FakePhone } from '@test/fake-phone';
-import { buildEntry } from '../../../../../packages/shared/test/diary-builders';
+import { collectKilledPhones } from '@test/killed-phones';
+import { openDiary } from '@test/open-diary';
+import { listStoredEntries } from '@test/stored-records';
 import { syncBackup } from './backup-sync';
 import { exportDiary } from './export-diary';
 import { beginWipe, finishPendingWipe, WipeError } from './wipe';
 
-const DELETE_WALLET = 'DELETE /v1/wallet';
+const DELETE_WALLET_ROUTE = 'DELETE /v1/wallet';
 const NO_DATA = { keys: [], fileNames: [], reminder: null, secretKeys: [] };
 
 /** A diary with data in every location that a wipe has to clear. */
@@ -103,7 +105,7 @@ test('saves nothing from a reply that arrives after the wipe', async () => {
   const lateSave = saveEntry(diary.store, buildEntry('2027-01-11', 'A late transcript.'));
 
   await expect(lateSave).rejects.toThrow('closed');
-  expect(diary.phone.keyValueStorage.listRecords('entry:')).toEqual([]);
+  expect(listStoredEntries(diary.phone)).toEqual([]);
 });
 
 test('keeps no token from a registration that is answered after the wipe', async () => {
@@ -138,7 +140,7 @@ describe('the wallet deletion', () => {
   test('stays pending across a second wipe, and then deletes both old wallets only', async () => {
     const firstDiary = await openUsedDiary();
     const { phone } = firstDiary;
-    const restoreRoute = phone.relay.failRoute(DELETE_WALLET, 'internal_error');
+    const restoreRoute = phone.relay.failRoute(DELETE_WALLET_ROUTE, 'internal_error');
     const secondDiary = await wipeAndRelaunch(firstDiary);
     await expect(sendWalletDeletions(phone, secondDiary.store)).rejects.toThrow('internal_error');
     await secondDiary.relay.getWallet();
@@ -160,13 +162,16 @@ describe('the wallet deletion', () => {
     await sendWalletDeletions(phone, store);
     await sendWalletDeletions(phone, store);
 
-    expect(phone.relay.listRequests(DELETE_WALLET)).toHaveLength(1);
+    expect(phone.relay.listRequests(DELETE_WALLET_ROUTE)).toHaveLength(1);
     expect(phone.relay.walletsByInstallId.size).toBe(1);
   });
 
   test.each([200, 401])('stays pending after a captive portal answers %d', async (status) => {
     const { phone, store } = await wipeAndRelaunch(await openUsedDiary());
-    const restoreRoute = phone.relay.intercept(DELETE_WALLET, () => ({ status, data: '<html>' }));
+    const restoreRoute = phone.relay.intercept(DELETE_WALLET_ROUTE, () => ({
+      status,
+      data: '<html>',
+    }));
     await expect(sendWalletDeletions(phone, store)).rejects.toThrow('Relay call failed');
     restoreRoute();
 
