@@ -1,12 +1,10 @@
 import { readWallet, requireWallet, wallets } from '@sotto/relay';
-import { TRIAL_DAYS } from '@sotto/shared';
+import { MS_PER_DAY, TRIAL_DAYS } from '@sotto/shared';
 import { eq } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { SCENARIOS, type StandInProvider } from './provider/server';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The database decides whether a trial has ended, and its clock may be behind this one. */
 const CLOCK_MARGIN_MS = 60_000;
@@ -21,7 +19,7 @@ export const walletControlRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.post('/dev/wallet', { schema: { body: walletControlSchema } }, async (request) => {
     const { trialDaysLeft, credits } = request.body;
-    const trialEndsAt = new Date(Date.now() + trialDaysLeft * DAY_MS - CLOCK_MARGIN_MS);
+    const trialEndsAt = new Date(Date.now() + trialDaysLeft * MS_PER_DAY - CLOCK_MARGIN_MS);
     await app.database
       .update(wallets)
       .set({ trialEndsAt, credits })

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_DAY } from '@sotto/shared';
 import pg from 'pg';
 import { inject } from 'vitest';
 
 import { hashIdentifier } from '../src/database/hash';
 import { buildCoachRequest } from './requests';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export async function queryDatabase(statement, values = []) {
   const client = new pg.Client(inject('databaseUrl'));
@@ -52,7 +51,7 @@ export function createClient(baseUrl, token?) {
 /** Installs a wallet, whose trial has ended unless `isInTrial` is set, and returns its client. */
 export async function createWallet(baseUrl, { credits = 0, isInTrial = false } = {}) {
   const installId = randomUUID();
-  const firstUseAt = new Date(Date.now() - (isInTrial ? 0 : 15 * DAY_MS)).toISOString();
+  const firstUseAt = new Date(Date.now() - (isInTrial ? 0 : 15 * MS_PER_DAY)).toISOString();
   const { body } = await createClient(baseUrl).post('/v1/install', { installId, firstUseAt });
   const [{ user_id: userId }] = await queryDatabase(
     'UPDATE wallets SET credits = $1 WHERE token_hash = $2 RETURNING user_id',

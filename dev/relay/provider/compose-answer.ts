@@ -1,4 +1,4 @@
-import { foldText, type AskReply, type AskRequest, type LanguageCode } from '@sotto/shared';
+import { foldForMatching, type AskReply, type AskRequest, type LanguageCode } from '@sotto/shared';
 
 import { REPLY_TEMPLATES } from './templates';
 import {
@@ -81,9 +81,9 @@ function createRelevanceScorer(question: string, lang: LanguageCode): (sentence:
 }
 
 function listKeywords(question: string, lang: LanguageCode): string[] {
-  const ignoredWords = foldText(REPLY_TEMPLATES[lang].ask.ignoredWords).split(' ');
+  const ignoredWords = foldForMatching(REPLY_TEMPLATES[lang].ask.ignoredWords).split(' ');
   return splitWords(question).filter((word) => {
-    const foldedWord = foldText(word);
+    const foldedWord = foldForMatching(word);
     // Short words, and Japanese words in hiragana alone, are mostly grammar.
     const isContentWord = /^[a-z]{3}|\p{Script=Han}|\p{Script=Katakana}/u.test(foldedWord);
     return isContentWord && !ignoredWords.includes(foldedWord);
@@ -91,7 +91,7 @@ function listKeywords(question: string, lang: LanguageCode): string[] {
 }
 
 function getStem(word: string): string {
-  return foldText(word).slice(0, STEM_LENGTH);
+  return foldForMatching(word).slice(0, STEM_LENGTH);
 }
 
 /** The app has already selected the entries by date, and a month is neither keyword nor place. */

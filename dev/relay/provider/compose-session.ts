@@ -1,4 +1,4 @@
-import { foldText, type CoachReply, type CoachRequest } from '@sotto/shared';
+import { foldForMatching, type CoachReply, type CoachRequest } from '@sotto/shared';
 
 import { REPLY_TEMPLATES } from './templates';
 import { findTopics, joinParagraphs, listQuotes, scoreSalience } from './text';
@@ -13,8 +13,9 @@ export function composeSession({ focus, entries, recurringPhrases }: CoachReques
 
   const candidates = listQuotes(texts);
   const firstQuote =
-    candidates.find((quote) => phrase && foldText(quote).includes(foldText(phrase.text))) ??
-    candidates[0];
+    candidates.find(
+      (quote) => phrase && foldForMatching(quote).includes(foldForMatching(phrase.text)),
+    ) ?? candidates[0];
   const [secondQuote] = candidates
     .filter((quote) => quote !== firstQuote)
     .sort((left, right) => scoreSalience(right, focus.lang) - scoreSalience(left, focus.lang));

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SIZES, SPACING, TONES, type Tone } from '@/theme';
+import { RADII, SIZES, SPACING, SURFACE_TONES, type SurfaceTone } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,13 +12,13 @@ import { useAnnouncement } from './use-announcement';
 interface BannerProps {
   icon: LucideIcon;
   message: string;
-  tone?: Tone;
+  tone?: SurfaceTone;
   onPress?: () => void;
 }
 
 /** One line about the state of things, which the screen reader announces when it appears. */
 export function Banner({ icon, message, tone = 'muted', onPress }: BannerProps): ReactElement {
-  const color = TONES[tone].foreground;
+  const color = SURFACE_TONES[tone].foreground;
   useAnnouncement(message);
 
   return (

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, TONES } from '@/theme';
+import { SPACING, SURFACE_TONES } from '@/theme';
 import { Card, type CardProps } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ interface CalloutProps extends CardProps {
 
 /** A card under a small uppercase title, with a chevron when it leads somewhere. */
 export function Callout({ icon, title, children, ...cardProps }: CalloutProps): ReactElement {
-  const color = TONES[cardProps.tone ?? 'plain'].foreground;
+  const color = SURFACE_TONES[cardProps.tone ?? 'plain'].foreground;
   return (
     <Card {...cardProps}>
       <View style={styles.titleRow}>

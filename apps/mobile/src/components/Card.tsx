@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { CARD_SHADOW, RADII, SPACING, TONES, useColors, type Tone } from '@/theme';
+import { CARD_SHADOW, RADII, SPACING, SURFACE_TONES, useColors, type SurfaceTone } from '@/theme';
 import { Touchable } from './Touchable';
 
 export interface CardProps {
-  tone?: Tone;
+  tone?: SurfaceTone;
   /** Makes the whole card one control. It must then hold no other control. */
   action?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
@@ -16,7 +16,7 @@ export function Card({ tone = 'plain', action, style, children }: CardProps): Re
   const colors = useColors();
   const cardStyle = [
     styles.card,
-    { backgroundColor: colors[TONES[tone].background] },
+    { backgroundColor: colors[SURFACE_TONES[tone].background] },
     tone === 'plain' && { borderWidth: 1, borderColor: colors.border, boxShadow: CARD_SHADOW },
     style,
   ];

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES, SPACING, TONES, useColors, type Tone } from '@/theme';
+import { RADII, SIZES, SPACING, SURFACE_TONES, useColors, type SurfaceTone } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ const CHIP_HEIGHT = 32;
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
-  tone?: Tone;
+  tone?: SurfaceTone;
   onPress?: () => void;
   /** Replaces `label` for the screen reader when the chip is a control. */
   spokenLabel?: string;
@@ -26,7 +26,7 @@ export function Chip({
   spokenLabel,
 }: ChipProps): ReactElement {
   const colors = useColors();
-  const { background, foreground } = TONES[tone];
+  const { background, foreground } = SURFACE_TONES[tone];
   const style = [styles.chip, { backgroundColor: colors[background] }];
   const content = (
     <>

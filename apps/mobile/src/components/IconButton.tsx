@@ -26,13 +26,10 @@ export function IconButton({
   variant = 'secondary',
   isDisabled = false,
 }: IconButtonProps): ReactElement {
+  const colors = ICON_BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable label={label} onPress={onPress} disabled={isDisabled}>
-      <IconDisc
-        glyph={icon}
-        size={SIZES.touchTarget}
-        {...ICON_BUTTON_COLORS[isDisabled ? 'disabled' : variant]}
-      />
+      <IconDisc glyph={icon} size={SIZES.touchTarget} {...colors} />
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
-import { ActionRow } from './Row';
+import { PressableRow } from './Row';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { useDisclosure } from './use-disclosure';
@@ -27,7 +27,7 @@ export function MenuButton({ items }: { items: MenuItem[] }): ReactElement {
       <Sheet isOpen={menu.isOpen} onClose={menu.close}>
         <RowGroup>
           {items.map((item) => (
-            <ActionRow
+            <PressableRow
               key={item.label}
               {...item}
               hasChevron={false}

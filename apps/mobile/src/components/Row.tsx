@@ -57,12 +57,12 @@ export function FactRow(content: RowContentProps): ReactElement {
   );
 }
 
-interface ActionRowProps extends RowContentProps {
+interface PressableRowProps extends RowContentProps {
   onPress: () => void;
   hasChevron?: boolean;
 }
 
-export function ActionRow(props: ActionRowProps): ReactElement {
+export function PressableRow(props: PressableRowProps): ReactElement {
   const { onPress, hasChevron = true, ...content } = props;
   return (
     <Touchable

@@ -147,7 +147,7 @@ function SheetSurface(props: SheetProps): ReactElement {
           // Edge-to-edge Android ignores adjustResize.
           android_keyboardInputMode="adjustPan"
           backgroundComponent={null}
-          handleComponent={SheetHandle}
+          handleComponent={DragIndicator}
           style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
           onChange={(index) => index === 0 && handleOpened()}
           onClose={() => isOpen && onClose()}
@@ -171,7 +171,7 @@ function SheetSurface(props: SheetProps): ReactElement {
   );
 }
 
-function SheetHandle(): ReactElement {
+function DragIndicator(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: useColors().textMuted }]} />;
 }
 

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { MOTION } from '@/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESS_SPRING = { stiffness: 600, damping: 40, mass: 1 };
+const SCALE_SPRING_CONFIG = { stiffness: 600, damping: 40, mass: 1 };
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'aria-label'> {
   /** What the screen reader says. Required, so that no control goes without one. */
@@ -28,8 +28,8 @@ export function Touchable({
     <AnimatedPressable
       role={role}
       aria-label={label}
-      onPressIn={() => scale.set(withSpring(MOTION.pressedScale, PRESS_SPRING))}
-      onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
+      onPressIn={() => scale.set(withSpring(MOTION.pressedScale, SCALE_SPRING_CONFIG))}
+      onPressOut={() => scale.set(withSpring(1, SCALE_SPRING_CONFIG))}
       style={[style, pressStyle]}
       {...pressableProps}
     />

@@ -1,4 +1,4 @@
-/** The logo: a sun of eleven sound bars on a horizon, with its reflection below. */
+/** The bars of a level meter form a setting sun, mirrored beneath a horizon line. */
 export const LOGO_VIEW_BOX = { width: 190, height: 115 };
 
 /** The ends of a bar are fully rounded: their radius is half of this width. */

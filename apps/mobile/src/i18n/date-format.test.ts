@@ -1,4 +1,4 @@
-import { createDateFormat, formatDuration } from './date-format';
+import { createDateFormat, formatMinutesAndSeconds } from './date-format';
 
 function createFormat(languageTag: string, uses24HourClock = true) {
   return createDateFormat({
@@ -39,5 +39,5 @@ test('follows the 12-hour clock of the device', () => {
 });
 
 test('rounds a duration down to whole seconds', () => {
-  expect(formatDuration(69.9)).toBe('1:09');
+  expect(formatMinutesAndSeconds(69.9)).toBe('1:09');
 });

@@ -26,7 +26,7 @@ export interface DateFormat {
   formatDay(dayKey: DayKey, style: DayStyle, currentDayKey?: DayKey): string;
   /** `4 – 10 January`, or `28 December – 3 January`. */
   formatDayRange(range: DayRange, currentDayKey?: DayKey): string;
-  formatWeekday(weekday: Weekday, style: WeekdayStyle): string;
+  formatWeekdayName(weekday: Weekday, style: WeekdayStyle): string;
   /** Formats `HH:mm` for the device's 12- or 24-hour clock. */
   formatClockTime(time: string): string;
 }
@@ -87,7 +87,7 @@ export function createDateFormat(options: DateFormatOptions): DateFormat {
   return {
     formatDay,
     formatDayRange,
-    formatWeekday: (weekday, style) => formatDay(shiftDayKey(A_SUNDAY, weekday), style),
+    formatWeekdayName: (weekday, style) => formatDay(shiftDayKey(A_SUNDAY, weekday), style),
     formatClockTime: (time) =>
       formatUtc(`${A_SUNDAY}T${time}:00Z`, languageTag, {
         hour: uses24HourClock ? '2-digit' : 'numeric',
@@ -98,7 +98,7 @@ export function createDateFormat(options: DateFormatOptions): DateFormat {
 }
 
 /** Formats a length of audio as `m:ss`. */
-export function formatDuration(totalSeconds: number): string {
+export function formatMinutesAndSeconds(totalSeconds: number): string {
   const wholeSeconds = Math.floor(totalSeconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }

@@ -6,7 +6,7 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** The keychain. A read that rejects is not the same as a missing value. */
+/** The keychain. Only null means absent: after a rejected read, the value may still exist. */
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -34,28 +35,44 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         },
       ]}
     >
-      {TABS.map(({ routeName, labelKey, icon }) => {
-        const isActive = routeName === activeRouteName;
-        const color = isActive ? 'text' : 'textMuted';
-        return (
-          <Touchable
-            key={routeName}
-            label={t(labelKey)}
-            role="tab"
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isActive && { backgroundColor: colors.accentTint }]}>
-              <Icon glyph={icon} size={22} color={color} />
-            </View>
-            <Text variant="labelTiny" color={color} numberOfLines={1} allowFontScaling={false}>
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map(({ routeName, labelKey, icon }) => (
+        <Tab
+          key={routeName}
+          label={t(labelKey)}
+          icon={icon}
+          isActive={routeName === activeRouteName}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabProps {
+  label: string;
+  icon: LucideIcon;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, isActive, onPress }: TabProps): ReactElement {
+  const { accentTint } = useColors();
+  const color = isActive ? 'text' : 'textMuted';
+  return (
+    <Touchable
+      label={label}
+      role="tab"
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isActive && { backgroundColor: accentTint }]}>
+        <Icon glyph={icon} size={22} color={color} />
+      </View>
+      <Text variant="labelTiny" color={color} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

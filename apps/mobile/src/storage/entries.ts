@@ -50,8 +50,8 @@ export function readEntry(store: RecordStore, reference: EntryReference): Promis
   return store.read(getEntryKey(reference), entrySchema);
 }
 
-/** Returns the entries of `range`, or all entries, oldest first. */
-export async function readEntries(store: RecordStore, range?: DayRange): Promise<Entry[]> {
+/** Oldest first. */
+export async function readEntriesInRange(store: RecordStore, range: DayRange): Promise<Entry[]> {
   const entries = await store.readMany(listKeysInRange(store, ENTRY_PREFIX, range), entrySchema);
   return entries.sort(compareEntries);
 }
@@ -70,7 +70,7 @@ function compareEntries(left: Entry, right: Entry): number {
 }
 
 export function readDayEntries(store: RecordStore, dayKey: DayKey): Promise<Entry[]> {
-  return readEntries(store, { startDayKey: dayKey, endDayKey: dayKey });
+  return readEntriesInRange(store, { startDayKey: dayKey, endDayKey: dayKey });
 }
 
 export function saveEntry(store: RecordStore, entry: Entry): Promise<void> {

@@ -3,7 +3,7 @@ import { z, type ZodType } from 'zod';
 import type { KeyValueStorage } from '@/services/storage';
 import { KeyIndex } from './key-index';
 
-// Android 11 and earlier bind at most 999 SQL variables per statement.
+// Each key is one SQL variable, and SQLite allows 999 of them before Android 12.
 const MAX_BATCH_SIZE = 500;
 
 // A compiled schema parses several times as fast, but compiling costs as much as 100 records.

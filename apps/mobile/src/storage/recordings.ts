@@ -35,7 +35,7 @@ export function getAudioFileName(id: string): string {
   return `${id}.m4a`;
 }
 
-/** A recording belongs to the day on which it started. */
+/** The day comes from the start time, so a recording that crosses midnight stays in one day. */
 export function getRecordingEntryReference({ id, createdAt }: Recording): EntryReference {
   return { id, dayKey: getTimestampDayKey(createdAt) };
 }

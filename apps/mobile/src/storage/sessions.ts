@@ -21,8 +21,8 @@ export function readSession(store: RecordStore, dayKey: DayKey): Promise<Session
   return store.read(getSessionKey(dayKey), sessionSchema);
 }
 
-/** Returns the sessions of `range`, or all sessions, oldest first. */
-export function readSessions(store: RecordStore, range?: DayRange): Promise<Session[]> {
+/** Oldest first. */
+export function readSessionsInRange(store: RecordStore, range: DayRange): Promise<Session[]> {
   return store.readMany(listKeysInRange(store, SESSION_PREFIX, range), sessionSchema);
 }
 

@@ -1,6 +1,6 @@
-import { COLORS, TONES, type ColorName } from './colors';
+import { COLORS, SURFACE_TONES, type ColorName } from './colors';
 
-const TINTS = Object.values(TONES).map((tone) => tone.background);
+const TINTS = Object.values(SURFACE_TONES).map((tone) => tone.background);
 
 /** Each text colour with every background on which the components draw it. */
 const PAIRS: [ColorName, ColorName][] = [
@@ -10,7 +10,10 @@ const PAIRS: [ColorName, ColorName][] = [
       background,
     ]),
   ),
-  ...Object.values(TONES).map((tone): [ColorName, ColorName] => [tone.foreground, tone.background]),
+  ...Object.values(SURFACE_TONES).map((tone): [ColorName, ColorName] => [
+    tone.foreground,
+    tone.background,
+  ]),
   ['accentText', 'background'],
   ['accentText', 'surface'],
   ['dangerText', 'background'],

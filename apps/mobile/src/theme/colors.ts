@@ -50,7 +50,7 @@ const darkColors: Colors = {
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
 /** The background and the heading colour of each kind of tinted surface. */
-export const TONES = {
+export const SURFACE_TONES = {
   plain: { background: 'surface', foreground: 'textMuted' },
   muted: { background: 'surfaceMuted', foreground: 'text' },
   accent: { background: 'accentTint', foreground: 'accentText' },
@@ -59,4 +59,4 @@ export const TONES = {
   danger: { background: 'dangerTint', foreground: 'dangerText' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-export type Tone = keyof typeof TONES;
+export type SurfaceTone = keyof typeof SURFACE_TONES;

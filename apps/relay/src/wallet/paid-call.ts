@@ -38,7 +38,7 @@ export function createPaidCallRunner(app: FastifyInstance, context: RelayContext
   };
 }
 
-/** Reserves, calls the provider with no database connection held, then settles or refunds. */
+/** Charges for one provider call. The pool's connections stay free while the provider works. */
 async function runPaidCall<Result extends object>(
   { database, limits }: RelayContext,
   reply: FastifyReply,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { MS_PER_DAY } from '@sotto/shared';
 import { describe, expect, test } from 'vitest';
 
-import { countStatuses, createClient, DAY_MS, queryDatabase } from '../../test/client';
+import { countStatuses, createClient, queryDatabase } from '../../test/client';
 import { startRelay } from '../../test/relay';
 
 async function installWallet(relay, firstUseMs, installId = randomUUID()) {
@@ -14,19 +15,19 @@ async function installWallet(relay, firstUseMs, installId = randomUUID()) {
 describe('install', () => {
   test('creates an empty wallet whose trial ends 14 days after firstUseAt', async () => {
     const relay = await startRelay();
-    const firstUseMs = Date.now() - 3.5 * DAY_MS;
+    const firstUseMs = Date.now() - 3.5 * MS_PER_DAY;
 
     expect(await installWallet(relay, firstUseMs)).toEqual({
       credits: 0,
-      trialEndsAt: new Date(firstUseMs + 14 * DAY_MS).toISOString(),
+      trialEndsAt: new Date(firstUseMs + 14 * MS_PER_DAY).toISOString(),
       trialDaysLeft: 11,
     });
   });
 
   test('counts a firstUseAt in the future as now', async () => {
-    const wallet = await installWallet(await startRelay(), Date.now() + 365 * DAY_MS);
+    const wallet = await installWallet(await startRelay(), Date.now() + 365 * MS_PER_DAY);
 
-    expect(Date.parse(wallet.trialEndsAt)).toBeLessThanOrEqual(Date.now() + 14 * DAY_MS);
+    expect(Date.parse(wallet.trialEndsAt)).toBeLessThanOrEqual(Date.now() + 14 * MS_PER_DAY);
   });
 
   test('accepts a firstUseAt in the year 0', async () => {

@@ -1,6 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import { countTrialDaysLeft, TRIAL_DAYS, type InstallRequest, type Wallet } from '@sotto/shared';
+import {
+  countTrialDaysLeft,
+  MS_PER_DAY,
+  TRIAL_DAYS,
+  type InstallRequest,
+  type Wallet,
+} from '@sotto/shared';
 import { eq, or, sql } from 'drizzle-orm';
 
 import { runTransaction, type Database, type Transaction } from '../database/database';
@@ -8,7 +14,7 @@ import { hashIdentifier } from '../database/hash';
 import { wallets } from '../database/schema';
 import { RelayError } from '../http/relay-error';
 
-const TRIAL_MS = TRIAL_DAYS * 24 * 60 * 60 * 1000;
+const TRIAL_MS = TRIAL_DAYS * MS_PER_DAY;
 
 type WalletRow = typeof wallets.$inferSelect;
 

@@ -1,4 +1,4 @@
-import { foldText } from '../text';
+import { foldForMatching } from '../text';
 import type { Keyword } from './keywords';
 
 type RelationTest = (index: number, nearbyIndex: number) => boolean;
@@ -18,7 +18,7 @@ export function scoreByKeywords(
   keywords: Keyword[],
   areRelated: RelationTest = () => false,
 ): Float64Array {
-  const foldedTexts = texts.map(foldText);
+  const foldedTexts = texts.map(foldForMatching);
   const scores = new Float64Array(texts.length);
   let isSubjectFound = keywords.every((keyword) => keyword.isGeneric);
 

@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { foldText } from '../text';
+import { foldForMatching } from '../text';
 import { extractKeywords } from './keywords';
 
 function countMatches(lang, question, text) {
-  return extractKeywords(question, lang).filter(({ occursIn }) => occursIn(foldText(text))).length;
+  return extractKeywords(question, lang).filter(({ occursIn }) => occursIn(foldForMatching(text)))
+    .length;
 }
 
 function listPairs(pairsByLang) {

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../languages/language-code';
 import { getVocabulary } from '../languages/vocabularies';
-import { foldText } from '../text';
+import { foldForMatching } from '../text';
 import { JAPANESE_CHARACTER } from './japanese-words';
 import { createWordMatcher, type WordMatcher } from './word-matcher';
 import { splitWords } from './words';
@@ -18,7 +18,7 @@ const CONTRACTION_PATTERN = /\b\w+n't\b|'(?:ll|re|ve)\b/g;
 export function extractKeywords(question: string, lang: LanguageCode): Keyword[] {
   const keywordsByStem = new Map<string, Keyword>();
 
-  for (const word of splitWords(foldText(question).replace(CONTRACTION_PATTERN, ''))) {
+  for (const word of splitWords(foldForMatching(question).replace(CONTRACTION_PATTERN, ''))) {
     const vocabulary = getVocabulary(JAPANESE_CHARACTER.test(word) ? 'ja' : lang);
     if (vocabulary.stopWords.has(word) || /^[a-z]$/.test(word)) continue;
 

@@ -1,4 +1,4 @@
-import { foldText } from '../text';
+import { foldForMatching } from '../text';
 import { splitWords } from './words';
 
 // Comparing words takes tokenizing, which is slow on the phone, so its input is bounded.
@@ -33,7 +33,7 @@ function splitEvenly<T>(items: T[], groupCount: number): T[][] {
 /** A text's rarity is 1 when no other text has any of its words, and near 0 when all have them. */
 function measureRarities(texts: string[]): number[] {
   const wordLists = texts.map((text) => [
-    ...new Set(splitWords(foldText(text.slice(0, MAX_COMPARED_TEXT_LENGTH)))),
+    ...new Set(splitWords(foldForMatching(text.slice(0, MAX_COMPARED_TEXT_LENGTH)))),
   ]);
   const textCountsByWord = new Map<string, number>();
   for (const word of wordLists.flat()) {

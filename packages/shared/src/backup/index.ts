@@ -1,8 +1,7 @@
 export { parseDayOneJournal } from './day-one/journal';
-export type { ExportedProfile } from './format';
 export { ImportError, type ImportErrorCode } from './import-error';
 export { assertImportFileSize } from './import-limits';
-export { countRecords, planMerge, type MergePlan, type RecordIdentities } from './merge-plan';
+export { countRecords, planMerge, type RecordIdentities } from './merge-plan';
 export { parseExport, type ParsedExport } from './parse-export';
 export { readImportFile, type ImportedFile } from './read-import-file';
 export {

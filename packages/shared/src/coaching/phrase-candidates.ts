@@ -1,4 +1,4 @@
-import { foldText } from '../text/fold-text';
+import { foldForMatching } from '../text/fold-for-matching';
 import type { PhraseGrammar, TokenRole } from './phrase-grammar';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
@@ -40,7 +40,7 @@ export function findCandidates(
   grammar: PhraseGrammar,
 ): Set<PhraseCandidate> {
   const candidates = new Set<PhraseCandidate>();
-  const words = grammar.splitTokens(foldText(text));
+  const words = grammar.splitTokens(foldForMatching(text));
   for (let start = 0; start < words.length; start += 1) {
     let node = tree.children?.get(words[start] ?? '');
     if (!node || grammar.qualifiers.has(words[start - 1] ?? ' ')) continue;
@@ -58,7 +58,7 @@ function parseTokens(text: string, grammar: PhraseGrammar): Token[] {
   return grammar.splitTokens(text).map((tokenText) => {
     const knownToken = tokensByText.get(tokenText);
     if (knownToken) return knownToken;
-    const foldedText = foldText(tokenText);
+    const foldedText = foldForMatching(tokenText);
     const token = { text: tokenText, foldedText, role: grammar.getRole(foldedText) };
     tokensByText.set(tokenText, token);
     return token;

@@ -2,7 +2,7 @@ import type { LanguageCode } from '../languages/language-code';
 import { RECURRING_PHRASE_WORDS } from '../languages/recurring-phrase-words';
 import { getVocabulary } from '../languages/vocabularies';
 import { parseWords } from '../languages/vocabulary-definition';
-import { foldText } from '../text/fold-text';
+import { foldForMatching } from '../text/fold-for-matching';
 
 export type TokenRole = 'content' | 'filler' | 'qualifier' | 'repetition' | 'boundary';
 
@@ -65,7 +65,7 @@ export function buildPhraseGrammar(lang: LanguageCode): PhraseGrammar {
 }
 
 function buildFoldedSet(words: string): Set<string> {
-  return new Set(parseWords(foldText(words)));
+  return new Set(parseWords(foldForMatching(words)));
 }
 
 function getJapaneseRoot(token: string): string {

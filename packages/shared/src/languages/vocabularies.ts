@@ -1,4 +1,4 @@
-import { foldText } from '../text/fold-text';
+import { foldForMatching } from '../text/fold-for-matching';
 import { DE_VOCABULARY } from './de/vocabulary';
 import { EN_VOCABULARY } from './en/vocabulary';
 import { ES_VOCABULARY } from './es/vocabulary';
@@ -9,7 +9,7 @@ import type { LanguageCode } from './language-code';
 import { PT_VOCABULARY } from './pt/vocabulary';
 import type { VocabularyDefinition } from './vocabulary-definition';
 
-/** Every word that goes in or comes out is folded with `foldText`. */
+/** Every word that goes in or comes out is folded with `foldForMatching`. */
 export interface Vocabulary {
   stopWords: ReadonlySet<string>;
   genericStems: ReadonlySet<string>;
@@ -40,15 +40,15 @@ export function getVocabulary(lang: LanguageCode): Vocabulary {
 function buildVocabulary(definition: VocabularyDefinition): Vocabulary {
   const { stem, hasCompounds } = definition;
   const irregularGroups = definition.irregularForms.map((group) => {
-    const forms = group.map(foldText);
+    const forms = group.map(foldForMatching);
     return { forms, stems: forms.map(stem) };
   });
 
   return {
-    stopWords: new Set(definition.stopWords.map(foldText)),
-    genericStems: new Set(definition.genericWords.map(foldText).map(stem)),
-    referringWords: new Set(definition.referringWords.map(foldText)),
-    continuationWords: new Set(definition.continuationWords.map(foldText)),
+    stopWords: new Set(definition.stopWords.map(foldForMatching)),
+    genericStems: new Set(definition.genericWords.map(foldForMatching).map(stem)),
+    referringWords: new Set(definition.referringWords.map(foldForMatching)),
+    continuationWords: new Set(definition.continuationWords.map(foldForMatching)),
     stem,
     listForms: (word) => {
       const wordStem = stem(word);

@@ -9,7 +9,7 @@ export interface VocabularyDefinition {
   continuationWords: readonly string[];
   /** Each group holds the forms of one word that `stem` does not bring together. */
   irregularForms: readonly (readonly string[])[];
-  /** Takes a word folded by `foldText`. */
+  /** Takes a word folded by `foldForMatching`. */
   stem: (word: string) => string;
   /** True when a stem can sit inside a longer word, as "baum" does in "Apfelbaum". */
   hasCompounds: boolean;

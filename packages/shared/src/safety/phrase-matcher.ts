@@ -9,7 +9,7 @@ import {
   type Terminal,
   type TokenSpan,
 } from '../languages/phrase-graph';
-import { foldText } from '../text/fold-text';
+import { foldForMatching } from '../text/fold-for-matching';
 
 export type PhraseMatcher = (tokens: string[]) => TokenSpan[];
 
@@ -22,7 +22,7 @@ const FILLER_TERMINAL = { symbol: FILLER_SYMBOL, tokenCount: 1 };
 
 /** Equates "don't" with "dont", "self-harm" with "self harm", and "möchte" with "moechte". */
 function normalizeText(text: string): string {
-  return foldText(text)
+  return foldForMatching(text)
     .replace(/'(?=(?:t|m|d|ll|ve|re)\b)/g, '')
     .replace(/[-‐"«»“”]/g, ' ')
     .replace(/([aou])e/g, '$1');

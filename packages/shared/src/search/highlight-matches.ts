@@ -1,4 +1,4 @@
-import { foldText, splitGraphemes } from '../text';
+import { foldForMatching, splitGraphemes } from '../text';
 import { parseSearchTerms } from './search-terms';
 
 export interface HighlightSegment {
@@ -11,7 +11,7 @@ export function highlightMatches(text: string, query: string): HighlightSegment[
   // Folding changes lengths ("ｶﾞ" becomes "ガ"), so each character is folded on its own.
   const graphemes = splitGraphemes(text);
   const foldings = new Map(
-    [...new Set(graphemes)].map((grapheme) => [grapheme, foldText(grapheme)]),
+    [...new Set(graphemes)].map((grapheme) => [grapheme, foldForMatching(grapheme)]),
   );
   const foldedGraphemes = graphemes.map((grapheme) => foldings.get(grapheme) ?? '');
   const matchMask = markMatches(foldedGraphemes.join(''), parseSearchTerms(query));

@@ -1,4 +1,4 @@
-import { foldText } from '../text';
+import { foldForMatching } from '../text';
 import { parseSearchTerms } from './search-terms';
 
 export interface SearchDocument<T> {
@@ -13,7 +13,7 @@ export interface SearchDocument<T> {
 export function createSearchDocuments<T extends { text: string }>(
   entries: readonly T[],
 ): SearchDocument<T>[] {
-  return entries.map((entry) => ({ entry, foldedText: foldText(entry.text) }));
+  return entries.map((entry) => ({ entry, foldedText: foldForMatching(entry.text) }));
 }
 
 /** Returns the first `limit` entries that contain every word of `query`, in the documents' order. */

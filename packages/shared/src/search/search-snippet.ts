@@ -1,4 +1,4 @@
-import { findGraphemeStart, foldText } from '../text';
+import { findGraphemeStart, foldForMatching } from '../text';
 import { highlightMatches, type HighlightSegment } from './highlight-matches';
 import { parseSearchTerms } from './search-terms';
 
@@ -27,7 +27,7 @@ export function buildSearchSnippet(text: string, query: string): HighlightSegmen
 
 /** Returns an index into `text` itself, or 0 when no term occurs. */
 function findFirstMatchIndex(text: string, terms: string[]): number {
-  const foldedText = foldText(text);
+  const foldedText = foldForMatching(text);
   const foldedIndexes = terms.map((term) => foldedText.indexOf(term)).filter((index) => index >= 0);
   if (foldedIndexes.length === 0) return 0;
   const foldedIndex = Math.min(...foldedIndexes);
@@ -37,7 +37,7 @@ function findFirstMatchIndex(text: string, terms: string[]): number {
   let high = text.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (foldText(text.slice(0, middle + 1)).length > foldedIndex) high = middle;
+    if (foldForMatching(text.slice(0, middle + 1)).length > foldedIndex) high = middle;
     else low = middle + 1;
   }
   return low;

@@ -1,3 +1,3 @@
-export * from './fold-text';
+export * from './fold-for-matching';
 export * from './graphemes';
 export { shortenText } from './text-budget';

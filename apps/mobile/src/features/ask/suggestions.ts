@@ -14,9 +14,9 @@ import {
 } from '@sotto/shared';
 
 import { i18n } from '@/i18n';
-import { findLatestEntryDayKey, readEntries } from '@/storage/entries';
+import { findLatestEntryDayKey, readEntriesInRange } from '@/storage/entries';
 import type { RecordStore } from '@/storage/record-store';
-import { readSessions } from '@/storage/sessions';
+import { readSessionsInRange } from '@/storage/sessions';
 
 const MAX_SUGGESTION_COUNT = 3;
 const PERIOD_NAMES = ['lastWeek', 'lastMonth', 'thisWeek', 'today'] as const;
@@ -36,7 +36,7 @@ export async function readSuggestions(
   const endDayKey = findLatestEntryDayKey(store);
   if (!endDayKey) return null;
   const range = { ...getMonthRange(shiftDayKeyByMonths(endDayKey, -1)), endDayKey };
-  const entries = listReadyEntries(await readEntries(store, range));
+  const entries = listReadyEntries(await readEntriesInRange(store, range));
   if (entries.length === 0) return null;
 
   const hasEntries = (text: string): boolean => {
@@ -49,7 +49,7 @@ export async function readSuggestions(
   const monthQuestion = i18n.t('ask.suggestions.month', { month: options.formatMonth(endDayKey) });
   const datedQuestions =
     recentQuestions.length > 0 ? recentQuestions : [monthQuestion].filter(hasEntries);
-  const topicQuestions = suggestTopic(await readSessions(store, range), entries, options);
+  const topicQuestions = suggestTopic(await readSessionsInRange(store, range), entries, options);
   return [...topicQuestions, ...datedQuestions].slice(0, MAX_SUGGESTION_COUNT);
 }
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionRow,
+  PressableRow,
   Banner,
   GroupTitle,
   NavigationBar,
@@ -43,13 +43,13 @@ export function DataScreen(): ReactElement {
 
       <GroupTitle title={t('backup.manageTitle')} />
       <RowGroup>
-        <ActionRow
+        <PressableRow
           icon={FolderOpen}
           label={t('backup.restore.title')}
           description={t('backup.restore.rowDescription')}
           onPress={() => router.navigate('/restore')}
         />
-        <ActionRow
+        <PressableRow
           icon={Trash}
           label={t('backup.wipe.title')}
           isDestructive

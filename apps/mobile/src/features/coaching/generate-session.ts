@@ -12,7 +12,7 @@ import {
 } from '@sotto/shared';
 
 import type { Runtime } from '@/runtime';
-import { readDayEntries, readEntries } from '@/storage/entries';
+import { readDayEntries, readEntriesInRange } from '@/storage/entries';
 import { runIdempotentCall } from '@/storage/idempotency-keys';
 import type { RecordStore } from '@/storage/record-store';
 import { getSessionKey, readSessionsBefore, saveSession } from '@/storage/sessions';
@@ -27,7 +27,7 @@ export async function readCoachRequest(
   const [profile, dayEntries, windowEntries, earlierSessions] = await Promise.all([
     readProfile(store),
     readDayEntries(store, dayKey),
-    readEntries(store, { startDayKey, endDayKey: shiftDayKey(dayKey, -1) }),
+    readEntriesInRange(store, { startDayKey, endDayKey: shiftDayKey(dayKey, -1) }),
     readSessionsBefore(store, dayKey, MAX_EARLIER_SESSION_COUNT),
   ]);
   // A session counts only while its entries are unchanged, so those of older ones are read too.

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, useAnnouncement } from '@/components';
 import type { PricedPack } from '@/services';
-import type { Tone } from '@/theme';
+import type { SurfaceTone } from '@/theme';
 import type { Purchase, PurchaseStatus } from './use-purchase';
 
 type NoticeStatus = Exclude<PurchaseStatus, 'idle' | 'purchasing' | 'credited'>;
 
-const NOTICES: Record<NoticeStatus, { icon: LucideIcon; tone: Tone }> = {
+const NOTICES: Record<NoticeStatus, { icon: LucideIcon; tone: SurfaceTone }> = {
   pending: { icon: Clock, tone: 'notice' },
   deferred: { icon: Clock, tone: 'notice' },
   cancelled: { icon: Info, tone: 'muted' },

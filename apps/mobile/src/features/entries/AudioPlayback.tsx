@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components';
-import { formatDuration } from '@/i18n';
+import { formatMinutesAndSeconds } from '@/i18n';
 import { useServices } from '@/services';
 import { RADII, SPACING, useColors } from '@/theme';
 
@@ -48,7 +48,9 @@ function PlayerCard(props: { uri: string; durationSeconds: number | null }): Rea
         <View style={{ flex: progress, backgroundColor: colors.accent }} />
       </View>
       <Text variant="caption" color="textMuted">
-        {formatDuration(isPlaying ? positionSeconds : (durationSeconds ?? positionSeconds))}
+        {formatMinutesAndSeconds(
+          isPlaying ? positionSeconds : (durationSeconds ?? positionSeconds),
+        )}
       </Text>
     </Card>
   );

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, Skeleton, Text, Touchable } from '@/components';
-import { formatDuration } from '@/i18n';
+import { formatMinutesAndSeconds } from '@/i18n';
 import { SPACING } from '@/theme';
 import { EntryCaption } from './EntryCaption';
 import { describeRecording, type Transcription, type WaitingReason } from './transcription';
@@ -53,7 +53,8 @@ interface WaitingCardProps {
 function WaitingCard({ entry, reason, onRetry }: WaitingCardProps): ReactElement {
   const { t } = useTranslation();
   const { title, message, retryLabel } = describeRecording(t, entry, reason);
-  const duration = entry.durationSeconds === null ? null : formatDuration(entry.durationSeconds);
+  const duration =
+    entry.durationSeconds === null ? null : formatMinutesAndSeconds(entry.durationSeconds);
 
   return (
     <Card style={styles.card}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, useAnnouncement } from '@/components';
-import { formatDuration } from '@/i18n';
+import { formatMinutesAndSeconds } from '@/i18n';
 import type { RecordingMonitor } from './recording-monitor';
 
 const WARNING_SECONDS = 30;
@@ -15,7 +15,10 @@ export function RecordingTimer({ monitor }: { monitor: RecordingMonitor }): Reac
   );
   const remainingSeconds = monitor.maxSeconds - elapsedSeconds;
   const isNearLimit = remainingSeconds <= WARNING_SECONDS;
-  const [elapsed, limit] = [formatDuration(elapsedSeconds), formatDuration(monitor.maxSeconds)];
+  const [elapsed, limit] = [
+    formatMinutesAndSeconds(elapsedSeconds),
+    formatMinutesAndSeconds(monitor.maxSeconds),
+  ];
   useAnnouncement(isNearLimit ? t('recording.secondsLeft', { count: WARNING_SECONDS }) : null);
 
   return (

@@ -59,10 +59,10 @@ export class TranscriptionQueue {
     if (this.isQueued(recordingId)) return;
     this.queuedIds.splice(index, 0, recordingId);
     this.listeners.forEach((listener) => listener());
-    if (this.queuedIds.length === 1) void this.processQueue();
+    if (this.queuedIds.length === 1) void this.transcribeQueued();
   }
 
-  private async processQueue(): Promise<void> {
+  private async transcribeQueued(): Promise<void> {
     for (let id = this.queuedIds[0]; id !== undefined; id = this.queuedIds[0]) {
       const error = await this.transcribeById(id).then(
         () => null,

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionRow,
+  PressableRow,
   Banner,
   Button,
   Callout,
@@ -85,7 +85,7 @@ export function RemindersScreen(): ReactElement {
         />
         {reminder.enabled && (
           <>
-            <ActionRow
+            <PressableRow
               icon={Clock}
               label={t('reminders.time')}
               value={formatClockTime(reminder.time)}

@@ -16,11 +16,11 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
   const colors = useColors();
   const { system } = useServices();
-  const { formatWeekday } = useDateFormat();
+  const { formatWeekdayName } = useDateFormat();
   const days = listWeekdays(system.getLocale().weekStartsOn).map((weekday) => ({
     weekday,
-    name: formatWeekday(weekday, 'weekday'),
-    initial: formatWeekday(weekday, 'weekdayNarrow'),
+    name: formatWeekdayName(weekday, 'weekday'),
+    initial: formatWeekdayName(weekday, 'weekdayNarrow'),
     isSelected: weekdays.includes(weekday),
   }));
 

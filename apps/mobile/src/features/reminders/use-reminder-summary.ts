@@ -11,7 +11,7 @@ const DAYS_PER_WEEK = 7;
 /** Returns the setting in a few words, such as "Mon–Fri, 21:00". */
 export function useReminderSummary(): string {
   const { t } = useTranslation();
-  const { formatWeekday, formatClockTime } = useDateFormat();
+  const { formatWeekdayName, formatClockTime } = useDateFormat();
   const { system } = useServices();
   const { enabled, time, weekdays } = usePreferences().reminder;
   const isBlocked = useIsReminderBlocked();
@@ -21,8 +21,8 @@ export function useReminderSummary(): string {
   if (weekdays.length === 0) return t('reminders.summary.noDays');
 
   function formatRange(range: WeekdayRange): string {
-    const start = formatWeekday(range.start, 'weekdayShort');
-    const end = formatWeekday(range.end, 'weekdayShort');
+    const start = formatWeekdayName(range.start, 'weekdayShort');
+    const end = formatWeekdayName(range.end, 'weekdayShort');
     return range.start === range.end ? start : t('reminders.summary.dayRange', { start, end });
   }
 

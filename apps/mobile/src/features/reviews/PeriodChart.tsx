@@ -33,7 +33,7 @@ export function PeriodChart({ period, days }: PeriodChartProps): ReactElement {
   const isMonth = period.kind === 'month';
   const firstWeek = isMonth ? getWeekRange(period.startDayKey, weekStartsOn) : period;
   const blankCount = countDaysBetween(firstWeek.startDayKey, period.startDayKey);
-  const formatWeekday = (dayKey: DayKey): string => formatDay(dayKey, 'weekdayNarrow');
+  const formatWeekdayName = (dayKey: DayKey): string => formatDay(dayKey, 'weekdayNarrow');
 
   return (
     <Card style={styles.card}>
@@ -41,7 +41,7 @@ export function PeriodChart({ period, days }: PeriodChartProps): ReactElement {
         <View aria-hidden style={styles.grid}>
           {listDayKeys(firstWeek).map((dayKey) => (
             <View key={dayKey} style={styles.cell}>
-              <AxisLabel text={formatWeekday(dayKey)} />
+              <AxisLabel text={formatWeekdayName(dayKey)} />
             </View>
           ))}
         </View>
@@ -59,7 +59,7 @@ export function PeriodChart({ period, days }: PeriodChartProps): ReactElement {
             style={styles.cell}
           >
             <DayBar level={level} {...BAR_SIZES[period.kind]} />
-            <AxisLabel text={isMonth ? String(getDayOfMonth(dayKey)) : formatWeekday(dayKey)} />
+            <AxisLabel text={isMonth ? String(getDayOfMonth(dayKey)) : formatWeekdayName(dayKey)} />
           </Touchable>
         ))}
       </View>

@@ -9,11 +9,11 @@ import {
 } from '@sotto/shared';
 
 import type { Runtime } from '@/runtime';
-import { readEntries } from '@/storage/entries';
+import { readEntriesInRange } from '@/storage/entries';
 import { runIdempotentCall } from '@/storage/idempotency-keys';
 import type { RecordStore } from '@/storage/record-store';
 import { getReviewKey, readReviews, saveReview } from '@/storage/reviews';
-import { readSessions } from '@/storage/sessions';
+import { readSessionsInRange } from '@/storage/sessions';
 import { readProfile } from '@/storage/settings';
 import { getReviewReference } from './periods';
 
@@ -25,8 +25,8 @@ export async function readReviewRequest(
   const contextRange = getReviewContextRange(period);
   const [profile, entries, sessions, earlierReviews] = await Promise.all([
     readProfile(store),
-    readEntries(store, contextRange),
-    readSessions(store, period),
+    readEntriesInRange(store, contextRange),
+    readSessionsInRange(store, period),
     readReviews(store, contextRange),
   ]);
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));

@@ -10,7 +10,7 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRecordQuery } from '@/runtime';
-import { getDayEntriesPrefix, readEntries } from '@/storage/entries';
+import { getDayEntriesPrefix, readEntriesInRange } from '@/storage/entries';
 import type { RecordStore } from '@/storage/record-store';
 import { getSessionKey } from '@/storage/sessions';
 
@@ -34,7 +34,7 @@ async function readPeriodActivity(
   store: RecordStore,
   period: ReviewPeriod,
 ): Promise<PeriodActivity> {
-  const entries = listReadyEntries(await readEntries(store, period));
+  const entries = listReadyEntries(await readEntriesInRange(store, period));
   const days = listDayKeys(period).map((dayKey) => ({
     dayKey,
     entryCount: entries.filter((entry) => entry.dayKey === dayKey).length,

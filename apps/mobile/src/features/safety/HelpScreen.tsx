@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  ActionRow,
+  PressableRow,
   Callout,
   NavigationBar,
   PageTitle,
@@ -67,7 +67,7 @@ export function HelpScreen(): ReactElement {
         subtitle={t('safety.help.subtitle')}
       />
       <RowGroup>
-        <ActionRow
+        <PressableRow
           icon={MapPin}
           label={t('safety.help.country')}
           value={t(line ? `safety.countries.${line.regionCode}` : 'safety.help.otherCountry')}

@@ -15,7 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow, GroupTitle, PageTitle, RowGroup, ScrollScreen, Text } from '@/components';
+import { PressableRow, GroupTitle, PageTitle, RowGroup, ScrollScreen, Text } from '@/components';
 import { BalanceCard } from '@/features/credits';
 import { SKILL_ICONS } from '@/features/profile';
 import { useIntro } from '@/features/recording';
@@ -24,10 +24,10 @@ import { LANGUAGE_NAMES } from '@/i18n';
 import { usePreferences, useProfile } from '@/runtime';
 import { useServices } from '@/services';
 
-type LinkRowProps = Omit<ComponentProps<typeof ActionRow>, 'onPress'> & { href: string };
+type LinkRowProps = Omit<ComponentProps<typeof PressableRow>, 'onPress'> & { href: string };
 
 function LinkRow({ href, ...rowProps }: LinkRowProps): ReactElement {
-  return <ActionRow {...rowProps} onPress={() => router.navigate(href)} />;
+  return <PressableRow {...rowProps} onPress={() => router.navigate(href)} />;
 }
 
 function FocusRows(): ReactElement {

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../../languages/language-code';
 import { isClauseEnd, TOKEN_PATTERN, type TokenSpan } from '../../languages/phrase-graph';
-import { foldText } from '../../text/fold-text';
+import { foldForMatching } from '../../text/fold-for-matching';
 import type { DayKey, DayRange, Weekday } from '../day-key';
 import type { DateExpression } from './date-expression';
 import { EXCLUSION_SYMBOL, parseTokens } from './parse-tokens';
@@ -16,7 +16,7 @@ export interface DatePhraseQuery {
 
 export interface DatePhrase {
   range: DayRange;
-  /** Folded by `foldText`. */
+  /** Folded by `foldForMatching`. */
   textWithoutPhrase: string;
   /** True for "last week" and "last month". `range` is still the calendar period. */
   isPreviousPeriod: boolean;
@@ -60,7 +60,7 @@ function listCandidates(tokens: string[], query: DatePhraseQuery): Candidate[] {
 
 /** Finds the longest date phrase in `text`. An ambiguous date resolves to the past. */
 export function findDatePhrase(query: DatePhraseQuery): DatePhrase | null {
-  const foldedText = foldText(query.text);
+  const foldedText = foldForMatching(query.text);
   const tokenMatches = [...foldedText.matchAll(TOKEN_PATTERN)];
   const tokens = tokenMatches.map(([token]) => token);
 

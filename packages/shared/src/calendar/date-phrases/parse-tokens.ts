@@ -8,7 +8,7 @@ import {
   type PhraseGraph,
   type Terminal,
 } from '../../languages/phrase-graph';
-import { foldText } from '../../text/fold-text';
+import { foldForMatching } from '../../text/fold-for-matching';
 import type { DateContext } from './date-expression';
 import { createGrammar } from './grammar';
 import type { Rule, RuleInput, SymbolValue } from './rule';
@@ -24,7 +24,7 @@ function compilePass(rules: Rule[]): Pass {
   const pass: Pass = {};
   rules
     .flatMap((rule) => rule.phrases.map((phrase) => ({ rule, phrase })))
-    .forEach(({ rule, phrase }, rank) => addPhrase(pass, foldText(phrase), { rule, rank }));
+    .forEach(({ rule, phrase }, rank) => addPhrase(pass, foldForMatching(phrase), { rule, rank }));
   return pass;
 }
 

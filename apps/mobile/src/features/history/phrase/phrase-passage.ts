@@ -1,7 +1,7 @@
 import {
   detectCrisisLanguage,
   findGraphemeStart,
-  foldText,
+  foldForMatching,
   highlightMatches,
   type Entry,
   type HighlightSegment,
@@ -14,7 +14,7 @@ const MAX_LEAD_LENGTH = 40;
 const EARLIER_SENTENCES_PATTERN = /^[\s\S]*(?:[.!?]\s|[。！？\n])\s*/;
 
 function containsPhrase(text: string, phrase: string): boolean {
-  return foldText(text).replace(/\s+/g, ' ').includes(foldText(phrase));
+  return foldForMatching(text).replace(/\s+/g, ' ').includes(foldForMatching(phrase));
 }
 
 /** Returns the end of `text`, from the start of its last sentence if that is near enough. */

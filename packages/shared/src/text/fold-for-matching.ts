@@ -17,7 +17,7 @@ const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 const foldingsByCharacter = new Map<string, string>();
 
 /** Removes differences of case, accents, character width and apostrophe style, for matching. */
-export function foldText(text: string): string {
+export function foldForMatching(text: string): string {
   return text.replace(NON_ASCII_RUN_PATTERN, foldRunCached).toLowerCase().replaceAll('`', "'");
 }
 

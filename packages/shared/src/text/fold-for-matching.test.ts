@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { foldText } from './fold-text';
+import { foldForMatching } from './fold-for-matching';
 
 test.each([
   ['case and accents', 'CAFÉ São', 'cafe sao'],
@@ -10,9 +10,9 @@ test.each([
   ['ligatures and ß', 'Sœur Straße', 'soeur strasse'],
   ['the two forms of sigma', 'ΟΔΟΣ οδός', 'οδοσ οδοσ'],
 ])('folds %s', (_, text, expected) => {
-  expect(foldText(text)).toBe(expected);
+  expect(foldForMatching(text)).toBe(expected);
 });
 
 test('keeps Japanese voicing marks, which change the word', () => {
-  expect(foldText('かき がき')).toBe('かき がき');
+  expect(foldForMatching('かき がき')).toBe('かき がき');
 });
