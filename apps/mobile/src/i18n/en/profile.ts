@@ -15,7 +15,7 @@ export const profile = {
   goalsSubtitle: 'Pick up to three, or write your own.',
   goalsLimit: 'That’s three. Remove one to choose another.',
   ownGoal: 'Your own goal',
-  ownGoalPlaceholder: 'In your own words…',
+  ownGoalPlaceholder: 'Write your own…',
   addGoal: 'Add goal',
   suggestedGoals: {
     stress: 'Feel less stressed',
