@@ -5,7 +5,7 @@ export const safety: UninflectedCatalogue['safety'] = {
   helpLink: '今すぐ助けが必要ですか？',
   disclaimer:
     'Sottoは振り返りとコーチングのためのアプリで、治療や医学的な助言ではありません。危険を感じるほどつらいときは、地域の救急や専門の相談窓口に連絡してください。',
-  callLine: '{{country}} {{phoneNumber}}に電話',
+  callLine: '{{phoneNumber}}に電話\n{{country}}',
   callNumber: '{{phoneNumber}}に電話',
   callFailed: '発信できなかったときは、お近くの電話から{{phoneNumber}}にかけてください。',
   openDirectory: '近くの相談窓口を探す',
