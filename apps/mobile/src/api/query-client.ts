@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
+import { hasKeyWithPrefix } from '@/storage/key-index';
 import type { RecordStore } from '@/storage/record-store';
 
 declare module '@tanstack/react-query' {
@@ -18,10 +19,6 @@ declare module '@tanstack/react-query' {
 }
 
 export const WALLET_QUERY_KEY = ['wallet'] as const;
-
-export function hasKeyWithPrefix(keys: string[], keyPrefixes: readonly string[]): boolean {
-  return keyPrefixes.some((prefix) => keys.some((key) => key.startsWith(prefix)));
-}
 
 export function createQueryClient(store: RecordStore): QueryClient {
   const queryClient = new QueryClient({

@@ -1,7 +1,7 @@
 import type { Profile } from '@sotto/shared';
 import type { QueryKey } from '@tanstack/react-query';
 
-import { hasKeyWithPrefix } from '@/api/query-client';
+import { hasKeyWithPrefix } from '@/storage/key-index';
 import type { RecordStore } from '@/storage/record-store';
 import {
   PREFERENCES_KEY,

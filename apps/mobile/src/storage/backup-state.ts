@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CREDIT_TRANSFERS_KEY } from './credit-transfers';
 import { DIARY_PREFIXES } from './diary-records';
+import { hasKeyWithPrefix } from './key-index';
 import type { RecordStore } from './record-store';
 import { PREFERENCES_KEY, PROFILE_KEY } from './settings';
 
@@ -30,9 +31,7 @@ export async function runBackupWrite(
 ): Promise<void> {
   let hasChanged = false;
   const unsubscribe = store.subscribe((changedKeys) => {
-    hasChanged ||= changedKeys.some((key) =>
-      BACKED_UP_PREFIXES.some((prefix) => key.startsWith(prefix)),
-    );
+    hasChanged ||= hasKeyWithPrefix(changedKeys, BACKED_UP_PREFIXES);
   });
   try {
     await writeBackup();

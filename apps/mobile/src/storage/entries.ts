@@ -1,10 +1,4 @@
-import {
-  compareTimestamps,
-  entrySchema,
-  type DayKey,
-  type DayRange,
-  type Entry,
-} from '@sotto/shared';
+import { compareEntries, entrySchema, type DayKey, type DayRange, type Entry } from '@sotto/shared';
 
 import { createCachedReader } from './cached-reader';
 import { extractDayKey, listKeysInRange } from './day-keys';
@@ -63,11 +57,6 @@ export const readAllReadyEntries = createCachedReader({
   selectValues: (entries) =>
     entries.filter(({ status }) => status === 'ready').sort(compareEntries),
 });
-
-function compareEntries(left: Entry, right: Entry): number {
-  if (left.dayKey !== right.dayKey) return left.dayKey < right.dayKey ? -1 : 1;
-  return compareTimestamps(left.createdAt, right.createdAt);
-}
 
 export function readDayEntries(store: RecordStore, dayKey: DayKey): Promise<Entry[]> {
   return readEntriesInRange(store, { startDayKey: dayKey, endDayKey: dayKey });

@@ -1,3 +1,7 @@
+export function hasKeyWithPrefix(keys: readonly string[], keyPrefixes: readonly string[]): boolean {
+  return keyPrefixes.some((prefix) => keys.some((key) => key.startsWith(prefix)));
+}
+
 /** The store's keys in sorted order, so that a prefix or a range costs a binary search. */
 export class KeyIndex {
   private readonly keys: string[];

@@ -1,7 +1,7 @@
 import { z, type ZodType } from 'zod';
 
 import type { KeyValueStorage } from '@/services/storage';
-import { KeyIndex } from './key-index';
+import { hasKeyWithPrefix, KeyIndex } from './key-index';
 
 // Each key is one SQL variable, and SQLite allows 999 of them before Android 12.
 const MAX_BATCH_SIZE = 500;
@@ -157,7 +157,7 @@ export class RecordStore {
   private async removeMarkers(changingKeys: readonly string[]): Promise<void> {
     for (const [markerKey, keyPrefixes] of this.keyPrefixesByMarkerKey) {
       if (!this.hasKey(markerKey)) continue;
-      if (changingKeys.some((key) => keyPrefixes.some((prefix) => key.startsWith(prefix)))) {
+      if (hasKeyWithPrefix(changingKeys, keyPrefixes)) {
         await this.storage.removeMany([markerKey]);
         this.index.delete(markerKey);
       }

@@ -1,3 +1,4 @@
+export * from './compare-entries';
 export * from './limits';
 export * from './profile';
 export * from './records';
